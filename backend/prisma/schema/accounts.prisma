@@ -1,0 +1,58 @@
+enum Role {
+  member
+  moderator
+  editor
+  admin
+}
+
+enum UserStatus {
+  active
+  suspended
+}
+
+model User {
+  id              String     @id @default(uuid())
+  /// An e-mail address or E.164 phone number. Null once the account is deleted.
+  address         String?    @unique
+  displayName     String     @default("")
+  avatarId        String?    @unique
+  avatar          Media?     @relation("avatar", fields: [avatarId], references: [id], onDelete: SetNull)
+  role            Role       @default(member)
+  status          UserStatus @default(active)
+  /// Null for staff who have not signed in yet.
+  termsAcceptedAt DateTime?  @db.Timestamptz(3)
+  createdAt       DateTime   @db.Timestamptz(3)
+  deletedAt       DateTime?  @db.Timestamptz(3)
+
+  auditEntries    AuditEntry[]
+  blocksMade      Block[]          @relation("blocker")
+  blocksReceived  Block[]          @relation("blocked")
+  bookmarks       Bookmark[]
+  devices         Device[]
+  packCompletions PackCompletion[]
+  posts           Post[]
+  reactions       Reaction[]
+  sessions        Session[]
+  stories         Story[]
+  uploads         Media[]          @relation("uploader")
+  votes           Vote[]
+
+  @@index([createdAt, id])
+  @@index([role])
+}
+
+model Session {
+  id        String   @id @default(uuid())
+  userId    String
+  user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  expiresAt DateTime @db.Timestamptz(3)
+
+  @@index([userId])
+}
+
+model SignInCode {
+  addressHash  String   @id
+  codeHash     String
+  attemptCount Int
+  expiresAt    DateTime @db.Timestamptz(3)
+}

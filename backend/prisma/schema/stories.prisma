@@ -1,0 +1,70 @@
+enum StoryKind {
+  editorial
+  community
+}
+
+enum StoryStatus {
+  draft
+  scheduled
+  published
+  withdrawn
+}
+
+enum Category {
+  national
+  international
+  politics
+  sports
+  photography
+  world
+  community
+}
+
+model Story {
+  id             String      @id
+  kind           StoryKind
+  status         StoryStatus
+  category       Category
+  language       Language
+  title          String
+  summary        String
+  body           String?
+  photoCredit    String?
+  sourceName     String?
+  sourceUrl      String?
+  authorId       String?
+  author         User?       @relation(fields: [authorId], references: [id], onDelete: Cascade)
+  isBreaking     Boolean     @default(false)
+  /// For a scheduled story, the time at which it is due.
+  publishedAt    DateTime?   @db.Timestamptz(3)
+  correctedAt    DateTime?   @db.Timestamptz(3)
+  correctionNote String?
+  /// Incremented on every update, for optimistic locking.
+  version        Int         @default(1)
+  updatedAt      DateTime    @db.Timestamptz(3)
+
+  bookmarks     Bookmark[]
+  images        StoryImage[]
+  packItems     PackItem[]
+  post          Post?
+  reactionCount ReactionCount?
+  reactions     Reaction[]
+  wireItem      WireItem?
+
+  @@index([status, publishedAt, id])
+  @@index([status, category, publishedAt, id])
+  @@index([status, kind, publishedAt, id])
+  @@index([kind, updatedAt, id])
+  @@index([authorId])
+}
+
+model StoryImage {
+  storyId  String
+  story    Story  @relation(fields: [storyId], references: [id], onDelete: Cascade)
+  position Int
+  mediaId  String
+  media    Media  @relation(fields: [mediaId], references: [id])
+
+  @@id([storyId, position])
+  @@index([mediaId])
+}

@@ -1,0 +1,31 @@
+import { createSecretKey } from 'node:crypto';
+import { systemClock } from './clock.js';
+import { connectDatabase } from './database.js';
+import { createLogger } from './logger.js';
+import { createMailer } from './mailer.js';
+import { createMediaStore } from './mediaStore.js';
+import { createRateLimiter } from './rateLimiter.js';
+
+/**
+ * Builds the `services` object that routes, jobs and lib functions receive. `overrides` replaces
+ * an adapter or adds an optional one:
+ *
+ * - `smsSender`: `{ send({ to, text }): Promise }`, which enables sign-in by phone number.
+ */
+export function createAdapters(settings, overrides = {}) {
+  const logger = overrides.logger ?? createLogger();
+  const { db, pool, close } = connectDatabase(settings, logger);
+  return {
+    settings,
+    logger,
+    db,
+    pool,
+    close,
+    clock: systemClock,
+    secretKey: createSecretKey(settings.appSecret, 'utf8'),
+    mailer: createMailer(settings),
+    mediaStore: createMediaStore(settings),
+    rateLimiter: createRateLimiter(pool),
+    ...overrides,
+  };
+}

@@ -1,0 +1,46 @@
+// A token is a JWT that names a Session row, so deleting the row revokes the token at once.
+import jwt from 'jsonwebtoken';
+import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+import { ApiError } from '../errors.js';
+
+const MEMBER_SESSION_DAYS = 180;
+const STAFF_SESSION_DAYS = 14;
+
+export class InvalidTokenError extends ApiError {
+  constructor() {
+    super(401, 'invalid_token', 'The session has ended. Sign in again.');
+  }
+}
+
+/** Returns the token of a new session. */
+export async function createSession({ db, clock, secretKey }, user) {
+  const lifetimeDays = user.role === 'member' ? MEMBER_SESSION_DAYS : STAFF_SESSION_DAYS;
+  const expiresAt = new Date(clock.now().getTime() + lifetimeDays * DAY_MS);
+  const session = await db.session.create({ data: { userId: user.id, expiresAt } });
+  return jwt.sign({ sid: session.id }, secretKey, { algorithm: 'HS256', noTimestamp: true });
+}
+
+function readSessionId({ secretKey }, token) {
+  try {
+    return jwt.verify(token, secretKey, { algorithms: ['HS256'] }).sid;
+  } catch {
+    throw new InvalidTokenError();
+  }
+}
+
+/** Returns the viewer `{ id, role, status, sessionId }` that `token` identifies. */
+export async function authenticateToken(services, token) {
+  const [viewer] = await services.db.$queryRaw`
+    SELECT account.id, account.role, account.status, session.id AS "sessionId"
+    FROM "Session" session
+    JOIN "User" account ON account.id = session."userId"
+    WHERE session.id = ${readSessionId(services, token)}
+      AND session."expiresAt" > ${services.clock.now()}
+      AND account."deletedAt" IS NULL`;
+  if (!viewer) throw new InvalidTokenError();
+  return viewer;
+}
+
+export async function deleteSession({ db }, sessionId) {
+  await db.session.deleteMany({ where: { id: sessionId } });
+}

@@ -1,0 +1,21 @@
+import { runInTransaction } from '../transaction.js';
+import { serializeUser } from '../users.js';
+import { createSession } from './sessions.js';
+import { consumeSignInCode } from './signInCodes.js';
+
+/** Verifies the credential, creates the account on first sign-in, and opens a session. */
+export async function signIn(services, { credential, termsAcceptedAt }) {
+  await consumeSignInCode(services, credential);
+
+  const now = services.clock.now();
+  // A device with a fast clock must not record an acceptance in the future.
+  const acceptedAt = new Date(Math.min(Date.parse(termsAcceptedAt), now.getTime()));
+  return runInTransaction(services, async (transaction) => {
+    const user = await transaction.db.user.upsert({
+      where: { address: credential.address },
+      create: { address: credential.address, termsAcceptedAt: acceptedAt, createdAt: now },
+      update: { termsAcceptedAt: acceptedAt },
+    });
+    return { token: await createSession(transaction, user), user: serializeUser(services, user) };
+  });
+}

@@ -1,0 +1,53 @@
+// Validates the server's environment variables. docs/deployment.md describes each one.
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_DISTINCT_CHARACTERS = 10;
+
+const createUrlSchema = (pattern, example) =>
+  z.string().refine((url) => pattern.test(url), `must be a URL such as ${example}`);
+
+const environmentSchema = z.object({
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgresql://user@host/database'),
+  APP_SECRET: z
+    .string()
+    .refine(
+      (secret) =>
+        secret.length >= MIN_SECRET_LENGTH &&
+        new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTERS,
+      `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
+    ),
+  SMTP_URL: createUrlSchema(/^smtps?:\/\/\S+$/, 'smtps://user:password@host'),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
+  PUBLIC_URL: createUrlSchema(/^https?:\/\/[^\s/?#]+\/?$/, 'https://news.example.com'),
+  MEDIA_DIR: z.string(),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(100).default(10),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(5).default(0),
+});
+
+export class SettingsError extends Error {}
+
+/** Throws a SettingsError that names every missing or invalid variable. */
+export function parseSettings(environment) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = environmentSchema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (error) {
+    const lines = error.issues.map((issue) => `  ${issue.path[0]}: ${issue.message}`);
+    throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+  }
+
+  return {
+    databaseUrl: data.DATABASE_URL,
+    databasePoolSize: data.DATABASE_POOL_SIZE,
+    appSecret: data.APP_SECRET,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    publicUrl: data.PUBLIC_URL.replace(/\/$/, ''),
+    mediaDirectory: data.MEDIA_DIR,
+    port: data.PORT,
+    trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+  };
+}
