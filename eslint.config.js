@@ -61,10 +61,9 @@ export default [
   promisePlugin.configs['flat/recommended'],
   reactPlugin.configs.flat.recommended,
   reactPlugin.configs.flat['jsx-runtime'],
-  reactHooksPlugin.configs['recommended-latest'],
   {
     files: ['**/*.{js,jsx,cjs,mjs}'],
-    plugins: { import: importPlugin, n: nodePlugin },
+    plugins: { import: importPlugin, n: nodePlugin, 'react-hooks': reactHooksPlugin },
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     settings: {
       react: { version: 'detect' },
@@ -94,6 +93,8 @@ export default [
       'n/no-missing-import': 'error',
       'promise/always-return': ['error', { ignoreLastCallback: true }],
       'react/prop-types': 'off',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
     },
   },
   {

@@ -81,3 +81,30 @@ export const BRAND_MARK = {
   strokeWidth: 3.4,
   path: 'M9.5 17.5 18 9.5l8.5 8M9.5 26.5l8.5-8 8.5 8',
 };
+
+// Artwork keeps its colours in both themes.
+export const ARTWORK_COLORS = {
+  yellow: '#ffc93c',
+  amber: '#f0a020',
+  orange: '#f2682f',
+  crimson: '#e8344e',
+  blue: '#2f74e0',
+  sky: '#4db5f5',
+  ink: '#4a2c08',
+  white: '#ffffff',
+};
+
+// The cover of a story without an image: a sky gradient behind two ridges, in a 360×300 viewBox.
+export const CATEGORY_COVERS = {
+  national: { icon: 'image-filter-hdr', top: '#0b3c91', bottom: '#5b8fe0' },
+  international: { icon: 'airplane', top: '#0b5566', bottom: '#45b0b8' },
+  politics: { icon: 'bank', top: '#3d2a7a', bottom: '#9578d8' },
+  sports: { icon: 'cricket', top: '#14573a', bottom: '#56b27c' },
+  photography: { icon: 'camera-iris', top: '#7a2f52', bottom: '#ee9468' },
+  world: { icon: 'earth', top: '#1d2f4d', bottom: '#6488b5' },
+  community: { icon: 'account-group', top: '#8a4a0b', bottom: '#f0b254' },
+};
+export const COVER_RIDGE_PATHS = [
+  'M0 300V215l58-52 44 40 66-78 62 72 40-34 90 66v71Z',
+  'M0 300v-48q70-42 150-12t210-14v74Z',
+];

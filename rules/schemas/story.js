@@ -1,8 +1,17 @@
 // A story as readers receive it, and the feed's query.
 import { z } from 'zod';
-import { allowBlank, createListSchema, cursorSchema, LANGUAGES, languageSchema } from './common.js';
+import {
+  allowBlank,
+  createListSchema,
+  cursorSchema,
+  idSchema,
+  LANGUAGES,
+  languageSchema,
+  timestampSchema,
+} from './common.js';
 
 export const MAX_SUMMARY_WORDS = 60;
+export const MAX_STORY_IDS = 100;
 
 export const NEWS_CATEGORIES = [
   'national',
@@ -51,3 +60,18 @@ export const feedQuerySchema = z.object({
   language: allowBlank(z.enum([...LANGUAGES, 'both'])),
   cursor: cursorSchema,
 });
+
+export const newStoryCountQuerySchema = feedQuerySchema
+  .omit({ cursor: true })
+  .extend({ since: timestampSchema });
+
+export const storyIdsQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(idSchema).max(MAX_STORY_IDS))
+    .describe('Comma-separated story ids.'),
+});
+
+export const reactionRequestSchema = z.object({ type: z.enum(REACTION_TYPES).nullable() });
+export const reactionSchema = storySchema.pick({ reactionCounts: true, myReaction: true });

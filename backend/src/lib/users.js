@@ -13,3 +13,7 @@ export function serializeUser({ settings }, user) {
     createdAt: user.createdAt,
   };
 }
+
+export async function getUser(services, id) {
+  return serializeUser(services, await services.db.user.findUniqueOrThrow({ where: { id } }));
+}

@@ -1,10 +1,12 @@
+import { moveGuestCompletions } from '../packs/guestCompletions.js';
+import { moveGuestVotes } from '../polls/guestVotes.js';
 import { runInTransaction } from '../transaction.js';
 import { serializeUser } from '../users.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode } from './signInCodes.js';
 
 /** Verifies the credential, creates the account on first sign-in, and opens a session. */
-export async function signIn(services, { credential, termsAcceptedAt }) {
+export async function signIn(services, { credential, termsAcceptedAt, deviceId }) {
   await consumeSignInCode(services, credential);
 
   const now = services.clock.now();
@@ -16,6 +18,10 @@ export async function signIn(services, { credential, termsAcceptedAt }) {
       create: { address: credential.address, termsAcceptedAt: acceptedAt, createdAt: now },
       update: { termsAcceptedAt: acceptedAt },
     });
+    if (deviceId) {
+      await moveGuestCompletions(transaction, { deviceId, userId: user.id });
+      await moveGuestVotes(transaction, { deviceId, userId: user.id });
+    }
     return { token: await createSession(transaction, user), user: serializeUser(services, user) };
   });
 }

@@ -1,6 +1,6 @@
 import { Prisma } from '@prisma/client';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../pagination.js';
-import { findVisibleStories } from './visibleStories.js';
+import { buildVisibilityFilter, findVisibleStories, NEWEST_FIRST } from './visibleStories.js';
 
 const { sql } = Prisma;
 
@@ -30,4 +30,16 @@ export async function getFeedPage(services, { viewer, category, language, cursor
     limit: PAGE_SIZE + 1,
   });
   return buildPage(stories, 'publishedAt', (story) => story);
+}
+
+/** Counts the stories published after `since`, up to one page. */
+export async function countNewStories({ db }, { viewer, category, language, since }) {
+  const [result] = await db.$queryRaw`
+    SELECT count(*)::int FROM (
+      SELECT FROM "Story" story
+      WHERE ${buildVisibilityFilter(viewer)} AND ${buildCategoryFilter(category)}
+        AND ${buildLanguageFilter(language)} AND story."publishedAt" > ${new Date(since)}
+      ORDER BY ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
+    ) newer`;
+  return result;
 }

@@ -20,12 +20,17 @@ export function buildVisibilityFilter(viewer) {
     ${blockFilter}`;
 }
 
+/** `counts` is a ReactionCount row, which a story lacks until its first reaction. */
+export function serializeReactionCounts(counts) {
+  return Object.fromEntries(REACTION_TYPES.map((type) => [type, counts?.[type] ?? 0]));
+}
+
 function serializeStory({ settings }, { images, counts, ...story }) {
   return {
     ...story,
     imageUrls: images.map((image) => buildImageUrl(settings.publicUrl, image.id)),
     imagePlaceholders: images.map((image) => image.placeholder),
-    reactionCounts: Object.fromEntries(REACTION_TYPES.map((type) => [type, counts?.[type] ?? 0])),
+    reactionCounts: serializeReactionCounts(counts),
   };
 }
 
