@@ -1,0 +1,30 @@
+import Svg, { Path, Rect } from 'react-native-svg';
+import { BRAND_MARK } from '@sarsarti/rules/tokens.js';
+import { useAppTheme } from '../theme/theme.js';
+
+export default function BrandMark({ size = BRAND_MARK.size }) {
+  const { colors } = useAppTheme();
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`0 0 ${BRAND_MARK.size} ${BRAND_MARK.size}`}
+      aria-hidden
+    >
+      <Rect
+        width={BRAND_MARK.size}
+        height={BRAND_MARK.size}
+        rx={BRAND_MARK.cornerRadius}
+        fill={colors.accent}
+      />
+      <Path
+        d={BRAND_MARK.path}
+        fill="none"
+        stroke={colors.onAccent}
+        strokeWidth={BRAND_MARK.strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

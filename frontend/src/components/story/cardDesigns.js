@@ -1,0 +1,7 @@
+import NewsCardBody from './NewsCardBody.jsx';
+
+const NEWS_DESIGN = { Body: NewsCardBody, background: 'card' };
+const DESIGNS_BY_POST_TYPE = {};
+
+/** Returns the card's `Body` component and the token name of its `background`. */
+export const getCardDesign = (story) => DESIGNS_BY_POST_TYPE[story.postType] ?? NEWS_DESIGN;

@@ -1,0 +1,22 @@
+// Fits a story's text on its card. The image shrinks first, then the type steps down, and only at
+// large system text sizes is the summary truncated.
+import { TYPOGRAPHY } from '@sarsarti/rules/tokens.js';
+
+const MIN_IMAGE_HEIGHT = 72;
+
+export const TYPE_SCALES = [
+  { title: TYPOGRAPHY.headline, summary: TYPOGRAPHY.body },
+  { title: { fontSize: 19, lineHeight: 27 }, summary: { fontSize: 15, lineHeight: 22 } },
+  { title: { fontSize: 17, lineHeight: 24 }, summary: { fontSize: 14, lineHeight: 20 } },
+];
+
+export const INITIAL_FIT = { scaleIndex: 0, isTruncated: false };
+
+/** Returns the fit to try after the text measured `textHeight` with `fit`; the same one if it fits. */
+export function getNextFit(fit, { availableHeight, textHeight, fontScale }) {
+  if (fit.isTruncated || textHeight <= availableHeight - MIN_IMAGE_HEIGHT) return fit;
+  // A reader who chose large text keeps it.
+  const canStepDown = fontScale <= 1.15 && fit.scaleIndex < TYPE_SCALES.length - 1;
+  if (canStepDown) return { ...fit, scaleIndex: fit.scaleIndex + 1 };
+  return textHeight > availableHeight ? { ...fit, isTruncated: true } : fit;
+}

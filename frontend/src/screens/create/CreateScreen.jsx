@@ -1,0 +1,5 @@
+import Screen from '../shared/Screen.jsx';
+
+export default function CreateScreen() {
+  return <Screen title="Create" />;
+}

@@ -1,0 +1,3 @@
+export default function PostMenu() {
+  return null;
+}

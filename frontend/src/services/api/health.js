@@ -1,0 +1,3 @@
+import { sendRequest } from '../httpClient.js';
+
+export const fetchHealth = () => sendRequest('GET', '/health');

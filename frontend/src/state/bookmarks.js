@@ -1,0 +1,4 @@
+export const useIsSaved = () => false;
+export const toggleSaved = () => {};
+
+export const bookmarksSubject = {};

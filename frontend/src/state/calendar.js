@@ -1,0 +1,4 @@
+/** Returns the editors' month lengths, the `corrections` argument of rules/bikramSambat.js. */
+export const useBsCorrections = () => undefined;
+
+export const calendarSubject = {};

@@ -1,0 +1,80 @@
+// Each story is cached once, under ['story', id]. Lists hold ids, so every screen shows the same
+// story. A cached null means that the story is no longer available.
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { MAX_STORY_IDS } from '@sarsarti/rules/schemas/story.js';
+import { fetchStoriesByIds } from '../../services/api/stories.js';
+import { useBlockedAuthorIds } from '../blocks.js';
+import { queryClient } from '../queryClient.js';
+
+// Lets lists re-render when a story becomes unavailable, without observing every story.
+const useUnavailableIds = create(() => ({}));
+
+export const getStoryKey = (id) => ['story', id];
+export const getCachedStory = (id) => queryClient.getQueryData(getStoryKey(id));
+
+/** Pass null as `story` when it was withdrawn or deleted. */
+export function setCachedStory(id, story) {
+  const hasAvailabilityChanged = (getCachedStory(id) === null) !== (story === null);
+  queryClient.setQueryData(getStoryKey(id), story);
+  if (hasAvailabilityChanged) useUnavailableIds.setState({ [id]: story === null });
+}
+
+// A slow response must not overwrite a change, such as a reaction, made after it was requested.
+function setUnlessNewer(id, story, requestedAtMs) {
+  const updatedAtMs = queryClient.getQueryState(getStoryKey(id))?.dataUpdatedAt;
+  const isCacheNewer = updatedAtMs > requestedAtMs && updatedAtMs <= Date.now();
+  if (!isCacheNewer) setCachedStory(id, story);
+}
+
+/**
+ * Awaits a request whose response has stories under `items`, caches them, and returns the
+ * response with `storyIds` in their place.
+ */
+export async function cacheStoryList(pendingRequest) {
+  const requestedAtMs = Date.now();
+  const { items, ...otherFields } = await pendingRequest;
+  for (const story of items) setUnlessNewer(story.id, story, requestedAtMs);
+  return { ...otherFields, storyIds: items.map((story) => story.id) };
+}
+
+/** Fetches `ids` into the cache, and marks those that the server omits as unavailable. */
+export async function refreshStories(ids) {
+  for (let offset = 0; offset < ids.length; offset += MAX_STORY_IDS) {
+    const batchIds = ids.slice(offset, offset + MAX_STORY_IDS);
+    const { storyIds } = await cacheStoryList(fetchStoriesByIds(batchIds));
+    for (const id of batchIds) if (!storyIds.includes(id)) setCachedStory(id, null);
+  }
+}
+
+/**
+ * Returns the query result with `story`: undefined while loading, and null when the story is
+ * unavailable or its author is blocked. A cached story is refetched only past `staleTime`.
+ */
+export function useStory(id, { staleTime = 'static' } = {}) {
+  const blockedAuthorIds = useBlockedAuthorIds();
+  const { data, error, refetch } = useQuery({
+    queryKey: getStoryKey(id),
+    async queryFn() {
+      await refreshStories([id]);
+      return getCachedStory(id);
+    },
+    staleTime,
+  });
+  return { story: blockedAuthorIds.includes(data?.authorId) ? null : data, error, refetch };
+}
+
+/** Returns `ids` without unavailable stories and those of blocked authors. */
+export function useVisibleStoryIds(ids) {
+  const blockedAuthorIds = useBlockedAuthorIds();
+  const unavailableIds = useUnavailableIds();
+  return useMemo(
+    () =>
+      ids.filter((id) => {
+        const story = getCachedStory(id);
+        return story && !unavailableIds[id] && !blockedAuthorIds.includes(story.authorId);
+      }),
+    [ids, blockedAuthorIds, unavailableIds],
+  );
+}
