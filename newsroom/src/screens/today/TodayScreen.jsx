@@ -1,0 +1,5 @@
+import DeskPage from '../../components/DeskPage.jsx';
+
+export default function TodayScreen() {
+  return <DeskPage title="Today" />;
+}
