@@ -1,0 +1,110 @@
+// A vertical pager driven by touch, mouse drag, wheel and arrow keys.
+import { Children, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+
+const DRAG_START_DISTANCE = 10;
+const PAGE_TURN_DISTANCE = 50;
+// A trackpad sends a burst of wheel events for one gesture.
+const WHEEL_BURST_GAP_MS = 80;
+const WHEEL_REPEAT_MS = 900;
+const STEPS_BY_KEY = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
+
+export default function Pager({ ref, initialIndex, onIndexChange, children }) {
+  const [index, setIndex] = useState(initialIndex);
+  const [dragOffset, setDragOffset] = useState(0);
+  const viewportRef = useRef(null);
+  const dragRef = useRef({ startY: null, hasMoved: false });
+  const wheelRef = useRef({ lastEventMs: -Infinity, lastTurnMs: -Infinity });
+  const lastIndex = Children.count(children) - 1;
+
+  function setPage(newIndex) {
+    if (newIndex < 0 || newIndex > lastIndex) return;
+    setIndex(newIndex);
+    onIndexChange(newIndex);
+  }
+  useImperativeHandle(ref, () => ({ setPage }));
+
+  const handleKeyDown = useEffectEvent((event) => {
+    const isCovered = viewportRef.current.closest('[aria-hidden="true"]');
+    if (STEPS_BY_KEY[event.key] && !isCovered) setPage(index + STEPS_BY_KEY[event.key]);
+  });
+
+  const handlePointerMove = useEffectEvent((event) => {
+    const drag = dragRef.current;
+    if (drag.startY === null) return;
+    const offset = event.clientY - drag.startY;
+    drag.hasMoved ||= Math.abs(offset) > DRAG_START_DISTANCE;
+    const isPastEdge = offset > 0 ? index === 0 : index === lastIndex;
+    if (drag.hasMoved) setDragOffset(isPastEdge ? 0 : offset);
+  });
+
+  const handlePointerUp = useEffectEvent((event) => {
+    const drag = dragRef.current;
+    if (drag.startY === null) return;
+    const offset = event.clientY - drag.startY;
+    drag.startY = null;
+    setDragOffset(0);
+    if (Math.abs(offset) > PAGE_TURN_DISTANCE) setPage(index - Math.sign(offset));
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal };
+    window.addEventListener('keydown', (event) => handleKeyDown(event), options);
+    window.addEventListener('pointermove', (event) => handlePointerMove(event), options);
+    window.addEventListener('pointerup', (event) => handlePointerUp(event), options);
+    return () => controller.abort();
+  }, []);
+
+  function handleWheel({ deltaY, timeStamp }) {
+    const wheel = wheelRef.current;
+    const isNewGesture =
+      timeStamp - wheel.lastEventMs > WHEEL_BURST_GAP_MS ||
+      timeStamp - wheel.lastTurnMs > WHEEL_REPEAT_MS;
+    wheel.lastEventMs = timeStamp;
+    if (!isNewGesture || deltaY === 0) return;
+    wheel.lastTurnMs = timeStamp;
+    setPage(index + Math.sign(deltaY));
+  }
+
+  function startDrag(event) {
+    dragRef.current = { startY: event.clientY, hasMoved: false };
+  }
+
+  // The browser follows a mouse drag with a click, which would open the card.
+  function suppressClickAfterDrag(event) {
+    if (dragRef.current.hasMoved && event.detail > 0) event.stopPropagation();
+  }
+
+  return (
+    <div
+      ref={viewportRef}
+      data-testid="pager"
+      style={{
+        flex: 1,
+        minHeight: 0,
+        position: 'relative',
+        overflow: 'clip',
+        touchAction: 'none',
+        userSelect: 'none',
+      }}
+      onPointerDown={startDrag}
+      onClickCapture={suppressClickAfterDrag}
+      onWheel={handleWheel}
+    >
+      <div
+        style={{
+          position: 'absolute',
+          inset: 0,
+          transform: `translateY(calc(${-index * 100}% + ${dragOffset}px))`,
+          transition: dragOffset === 0 ? 'transform 220ms ease-out' : 'none',
+        }}
+      >
+        {Children.map(children, (page, pageIndex) => (
+          <div inert={pageIndex !== index} style={{ height: '100%' }}>
+            {page}
+          </div>
+        ))}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,5 @@
+export async function seedMatches() {}
+
+export function startDemoMatch() {
+  return { stop() {} };
+}

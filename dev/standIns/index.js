@@ -1,0 +1,10 @@
+import { createPlaceholderAdSlot } from './placeholderAdSlot.jsx';
+
+// Keyed by the name of the service that each one provides to the app.
+const STAND_IN_FACTORIES = {
+  adSlot: createPlaceholderAdSlot,
+};
+
+export function createStandIns(serviceNames) {
+  return Object.fromEntries(serviceNames.map((name) => [name, STAND_IN_FACTORIES[name]()]));
+}
