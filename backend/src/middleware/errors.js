@@ -22,9 +22,15 @@ export function createErrorHandler(logger) {
       next(error);
       return;
     }
-    const { status, code, message, fields, retryAfterSeconds } = toApiError(error, logger);
+    const { status, code, message, fields, retryAfterSeconds, responseFields } = toApiError(
+      error,
+      logger,
+    );
     if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
     response.setHeader('Cache-Control', 'no-store');
-    response.status(status).type('json').json({ error: { code, message, fields } });
+    response
+      .status(status)
+      .type('json')
+      .json({ error: { code, message, fields }, ...responseFields });
   };
 }
