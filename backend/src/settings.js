@@ -7,6 +7,15 @@ const MIN_SECRET_DISTINCT_CHARACTERS = 10;
 const createUrlSchema = (pattern, example) =>
   z.string().refine((url) => pattern.test(url), `must be a URL such as ${example}`);
 
+const originListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((origin) => origin.trim()))
+  .refine(
+    (origins) => origins.every((origin) => /^https?:/.test(origin) && URL.canParse(origin)),
+    'must be comma-separated URLs such as http://feeds.internal:8080',
+  )
+  .transform((origins) => origins.map((origin) => new URL(origin).origin));
+
 const environmentSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgresql://user@host/database'),
   APP_SECRET: z
@@ -21,6 +30,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
   PUBLIC_URL: createUrlSchema(/^https?:\/\/[^\s/?#]+\/?$/, 'https://news.example.com'),
   MEDIA_DIR: z.string(),
+  ALLOWED_PRIVATE_ORIGINS: originListSchema.default([]),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(100).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(5).default(0),
@@ -47,6 +57,7 @@ export function parseSettings(environment) {
     mailFrom: data.MAIL_FROM,
     publicUrl: data.PUBLIC_URL.replace(/\/$/, ''),
     mediaDirectory: data.MEDIA_DIR,
+    allowedPrivateOrigins: data.ALLOWED_PRIVATE_ORIGINS,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
   };

@@ -35,6 +35,8 @@ model Story {
   authorId       String?
   author         User?       @relation(fields: [authorId], references: [id], onDelete: Cascade)
   isBreaking     Boolean     @default(false)
+  /// The Idempotency-Key of the request that created an editorial story.
+  idempotencyKey String?     @unique
   /// For a scheduled story, the time at which it is due.
   publishedAt    DateTime?   @db.Timestamptz(3)
   correctedAt    DateTime?   @db.Timestamptz(3)
@@ -54,6 +56,7 @@ model Story {
   @@index([status, publishedAt, id])
   @@index([status, category, publishedAt, id])
   @@index([status, kind, publishedAt, id])
+  @@index([kind, status, updatedAt, id])
   @@index([kind, updatedAt, id])
   @@index([authorId])
 }

@@ -1,1 +1,5 @@
-export const storyJobs = [];
+import { publishScheduledStories } from '../lib/stories/publication.js';
+
+export const storyJobs = [
+  { name: 'publishScheduledStories', schedule: '* * * * *', run: publishScheduledStories },
+];

@@ -1,0 +1,2 @@
+/** A failure to fetch or read a source. Its message is shown to staff. */
+export class SourceError extends Error {}

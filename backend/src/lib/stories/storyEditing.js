@@ -1,0 +1,145 @@
+// Creates, updates and withdraws editorial stories. `input` is a parsed storyRequestSchema.
+import { isDeepStrictEqual } from 'node:util';
+import { recordAudit } from '../audit.js';
+import { ConflictError, ValidationError } from '../errors.js';
+import { claimEditorialImages } from '../media/uploads.js';
+import { runInTransaction } from '../transaction.js';
+import { getEditorialRecord, serializeDeskStory } from './deskStories.js';
+import { handleFirstPublication } from './publication.js';
+import { insertStoryRecord, updateStoryRecord } from './storyRecords.js';
+
+// Changing one of these after publication marks the story as corrected.
+const CORRECTABLE_COLUMNS = ['title', 'summary', 'body', 'correctionNote'];
+
+const hasBeenPublished = (story) => ['published', 'withdrawn'].includes(story?.status);
+
+async function lockStory(services, id) {
+  await services.db.$executeRaw`SELECT FROM "Story" WHERE id = ${id} FOR NO KEY UPDATE`;
+  return getEditorialRecord(services, id);
+}
+
+function getPublicationTime({ clock }, { status, scheduledAt }, previous) {
+  if (status === 'draft') return null;
+  if (status === 'scheduled') return new Date(scheduledAt);
+  return hasBeenPublished(previous) ? previous.publishedAt : clock.now();
+}
+
+/** `previous` is the stored story, or undefined for a new one. */
+async function buildColumns(services, input, previous) {
+  const { imageUrls, scheduledAt, ...columns } = input;
+  return {
+    ...columns,
+    summary: input.summary ?? '',
+    correctionNote: hasBeenPublished(previous) ? input.correctionNote : null,
+    publishedAt: getPublicationTime(services, { status: input.status, scheduledAt }, previous),
+    mediaIds: await claimEditorialImages(services, imageUrls, 'imageUrls'),
+  };
+}
+
+function findChangedColumns(previous, columns) {
+  const stored = { ...previous, mediaIds: previous.images.map((image) => image.mediaId) };
+  return Object.keys(columns).filter((name) => !isDeepStrictEqual(stored[name], columns[name]));
+}
+
+function validateStatus({ clock }, { status, publishedAt }, previous) {
+  if (hasBeenPublished(previous) && status !== 'published') {
+    throw new ValidationError({ status: 'A published story can be corrected or withdrawn only.' });
+  }
+  if (status === 'scheduled' && publishedAt <= clock.now()) {
+    throw new ValidationError({ scheduledAt: 'Choose a time in the future.' });
+  }
+}
+
+function getAuditAction(story, previous) {
+  if (story.status === 'draft') return 'story.draft';
+  if (story.status === 'scheduled') return 'story.schedule';
+  if (story.status === 'withdrawn') return 'story.withdraw';
+  if (previous.status === 'withdrawn') return 'story.restore';
+  const isCorrection = CORRECTABLE_COLUMNS.some((name) => story[name] !== previous[name]);
+  return isCorrection ? 'story.correct' : 'story.update';
+}
+
+async function recordChange(services, { actor, story, previous }) {
+  if (story.status === 'published' && !hasBeenPublished(previous)) {
+    await handleFirstPublication(services, { actor, story });
+    return;
+  }
+  const action = getAuditAction(story, previous);
+  await recordAudit(services, { actor, action, targetId: story.id, label: story.title });
+}
+
+/** Throws a ConflictError unless `version` is current. A repeated request changes nothing. */
+export function updateStory(services, { actor, id, version, input }) {
+  return runInTransaction(services, async (transaction) => {
+    const previous = await lockStory(transaction, id);
+    const columns = await buildColumns(transaction, input, previous);
+    const changedColumns = findChangedColumns(previous, columns);
+    if (changedColumns.length === 0) return serializeDeskStory(services, previous);
+    if (previous.version !== version) {
+      throw new ConflictError('version_conflict', 'This story has changed since you opened it.');
+    }
+    validateStatus(services, columns, previous);
+
+    const isCorrection =
+      hasBeenPublished(previous) &&
+      changedColumns.some((name) => CORRECTABLE_COLUMNS.includes(name));
+    const correctedAt = isCorrection ? services.clock.now() : previous.correctedAt;
+    const story = await updateStoryRecord(transaction, id, { ...columns, correctedAt });
+    await recordChange(transaction, { actor, story, previous });
+    return serializeDeskStory(services, story);
+  });
+}
+
+async function findStoryByIdempotencyKey({ db }, idempotencyKey) {
+  // Serializes concurrent requests that carry the same key.
+  await db.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${idempotencyKey}, 0))`;
+  return db.story.findUnique({ where: { idempotencyKey }, select: { id: true } });
+}
+
+/** A repeated `idempotencyKey` updates the story that it created, so later edits are kept. */
+export function createStory(services, { actor, input, idempotencyKey }) {
+  return runInTransaction(services, async (transaction) => {
+    const existing =
+      idempotencyKey && (await findStoryByIdempotencyKey(transaction, idempotencyKey));
+    if (existing) return updateStory(transaction, { actor, id: existing.id, version: 1, input });
+
+    const columns = await buildColumns(transaction, input);
+    validateStatus(services, columns);
+    const story = await insertStoryRecord(transaction, {
+      ...columns,
+      kind: 'editorial',
+      idempotencyKey,
+    });
+    await recordChange(transaction, { actor, story });
+    return serializeDeskStory(services, story);
+  });
+}
+
+export function withdrawStory(services, { actor, id }) {
+  return runInTransaction(services, async (transaction) => {
+    const previous = await lockStory(transaction, id);
+    if (previous.status === 'withdrawn') return serializeDeskStory(services, previous);
+    if (previous.status !== 'published') {
+      throw new ConflictError('not_published', 'Only a published story can be withdrawn.');
+    }
+    const story = await updateStoryRecord(transaction, id, { status: 'withdrawn' });
+    await recordChange(transaction, { actor, story, previous });
+    return serializeDeskStory(services, story);
+  });
+}
+
+export function deleteUnpublishedStory(services, { actor, id }) {
+  return runInTransaction(services, async (transaction) => {
+    const story = await lockStory(transaction, id);
+    if (hasBeenPublished(story)) {
+      throw new ConflictError('already_published', 'Withdraw a published story instead.');
+    }
+    await transaction.db.story.delete({ where: { id } });
+    await recordAudit(transaction, {
+      actor,
+      action: 'story.delete',
+      targetId: id,
+      label: story.title,
+    });
+  });
+}
