@@ -11,7 +11,7 @@ import { formatByline, formatCategoryLine } from './storyLabels.js';
 
 const MAX_TRUNCATED_TITLE_LINES = 3;
 
-function TruncatedSummary({ style, children }) {
+export function TruncatedSummary({ style, children }) {
   const styles = useStyles();
   const { t } = useLocale();
   const { fontScale } = useWindowDimensions();

@@ -13,8 +13,11 @@ export const TYPE_SCALES = [
 export const INITIAL_FIT = { scaleIndex: 0, isTruncated: false };
 
 /** Returns the fit to try after the text measured `textHeight` with `fit`; the same one if it fits. */
-export function getNextFit(fit, { availableHeight, textHeight, fontScale }) {
-  if (fit.isTruncated || textHeight <= availableHeight - MIN_IMAGE_HEIGHT) return fit;
+export function getNextFit(
+  fit,
+  { availableHeight, textHeight, fontScale, minImageHeight = MIN_IMAGE_HEIGHT },
+) {
+  if (fit.isTruncated || textHeight <= availableHeight - minImageHeight) return fit;
   // A reader who chose large text keeps it.
   const canStepDown = fontScale <= 1.15 && fit.scaleIndex < TYPE_SCALES.length - 1;
   if (canStepDown) return { ...fit, scaleIndex: fit.scaleIndex + 1 };
