@@ -1,0 +1,36 @@
+import { useLocale } from '../../i18n/useLocale.js';
+import { createStyleHook } from '../../theme/theme.js';
+import Typography from '../Typography.jsx';
+import { formatByline } from './storyLabels.js';
+import { formatTributeDetails } from './tributeLabels.js';
+
+/** The name, details and byline of a tribute, with `children` as its message. */
+export default function TributeText({ story, nowMs, bsCorrections, nameProps, children }) {
+  const styles = useStyles();
+  const locale = useLocale();
+  return (
+    <>
+      <Typography variant="headline" align="center" {...nameProps}>
+        {story.title}
+      </Typography>
+      {formatTributeDetails(story, locale, bsCorrections).map((line) => (
+        <Typography key={line} variant="caption" color="memorialText" align="center">
+          {line}
+        </Typography>
+      ))}
+      {children}
+      <Typography
+        variant="caption"
+        color="muted"
+        align="center"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.byline}
+      >
+        {formatByline(story, nowMs, locale.t)}
+      </Typography>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(() => ({ byline: { marginTop: 4 } }));
