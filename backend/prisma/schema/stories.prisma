@@ -45,6 +45,9 @@ model Story {
   version        Int         @default(1)
   updatedAt      DateTime    @db.Timestamptz(3)
 
+  /// The lexemes from lib/search/lexemes.js, written on every insert and update.
+  searchVector Unsupported("tsvector")?
+
   bookmarks     Bookmark[]
   images        StoryImage[]
   packItems     PackItem[]
@@ -59,6 +62,7 @@ model Story {
   @@index([kind, status, updatedAt, id])
   @@index([kind, updatedAt, id])
   @@index([authorId])
+  @@index([searchVector], type: Gin)
 }
 
 model StoryImage {

@@ -16,7 +16,7 @@ function buildLanguageFilter(language) {
   return sql`story.language = ${language}::"Language"`;
 }
 
-function buildCursorFilter(cursor) {
+export function buildCursorFilter(cursor) {
   if (!cursor) return sql`TRUE`;
   const { timestamp, id } = decodeCursor(cursor);
   return sql`(story."publishedAt", story.id) < (${timestamp}, ${id})`;
