@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
+const EMAIL_PATTERN = /[^\s<>]+@[^\s<>]+/;
 
 const createUrlSchema = (pattern, example) =>
   z.string().refine((url) => pattern.test(url), `must be a URL such as ${example}`);
@@ -27,10 +28,12 @@ const environmentSchema = z.object({
       `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
     ),
   SMTP_URL: createUrlSchema(/^smtps?:\/\/\S+$/, 'smtps://user:password@host'),
-  MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
+  MAIL_FROM: z.string().regex(EMAIL_PATTERN, 'must contain an e-mail address'),
   PUBLIC_URL: createUrlSchema(/^https?:\/\/[^\s/?#]+\/?$/, 'https://news.example.com'),
   MEDIA_DIR: z.string(),
   ALLOWED_PRIVATE_ORIGINS: originListSchema.default([]),
+  PUBLISHER_NAME: z.string().default('Sarsarti'),
+  PUBLISHER_EMAIL: z.email('must be an e-mail address').optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(100).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(5).default(0),
@@ -58,6 +61,10 @@ export function parseSettings(environment) {
     publicUrl: data.PUBLIC_URL.replace(/\/$/, ''),
     mediaDirectory: data.MEDIA_DIR,
     allowedPrivateOrigins: data.ALLOWED_PRIVATE_ORIGINS,
+    publisher: {
+      name: data.PUBLISHER_NAME,
+      email: data.PUBLISHER_EMAIL ?? EMAIL_PATTERN.exec(data.MAIL_FROM)[0],
+    },
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
   };
