@@ -2,10 +2,12 @@
 import { z } from 'zod';
 import { toAsciiDigits } from '../numbers.js';
 import { STAFF_ROLES } from '../roles.js';
-import { timestampSchema } from './common.js';
+import { createTextSchema, timestampSchema } from './common.js';
 import { withMessages } from './messages.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 const NEPAL_MOBILE_PATTERN = /^(?:\+977|00977|977|0)?(9[6-8]\d{8})$/;
 const FOREIGN_PHONE_PATTERN = /^(?:\+|00)(?!977)([1-9]\d{7,14})$/;
@@ -22,6 +24,13 @@ export function normalizeAddress(input) {
   if (nepalNumber) return `+977${nepalNumber}`;
   const foreignNumber = FOREIGN_PHONE_PATTERN.exec(digits)?.[1];
   return foreignNumber ? `+${foreignNumber}` : null;
+}
+
+/** Returns the code typed so far, or the one inside a pasted message, in ASCII digits. */
+export function extractSignInCode(input) {
+  const digitGroups = toAsciiDigits(input).match(/\d+/g) ?? [];
+  const completeCode = digitGroups.find((group) => group.length === SIGN_IN_CODE_LENGTH);
+  return completeCode ?? digitGroups.join('').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 export const addressSchema = z
@@ -51,6 +60,21 @@ export const signInRequestSchema = z.object({
   credential: credentialSchema,
   termsAcceptedAt: timestampSchema,
 });
+
+const displayNameSchema = createTextSchema({ max: MAX_DISPLAY_NAME_LENGTH })
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .refine(
+    (name) => /\p{L}/u.test(name),
+    withMessages({ en: 'Use at least one letter.', ne: 'कम्तीमा एउटा अक्षर लेख्नुहोस्।' }),
+  );
+
+export const nameFormSchema = z.object({ displayName: displayNameSchema });
+
+export const accountUpdateSchema = nameFormSchema
+  .extend({
+    avatarUrl: z.string().max(2000).nullable().describe('An `imageUrl` from POST /media, or null.'),
+  })
+  .partial();
 
 export const userSchema = z.object({
   id: z.string(),

@@ -2,11 +2,14 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
-import { isPhoneNumber, SIGN_IN_CODE_LENGTH } from '@sarsarti/rules/schemas/account.js';
+import {
+  isPhoneNumber,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@sarsarti/rules/schemas/account.js';
 import { ApiError, ValidationError } from '../errors.js';
 import { computeKeyedHash } from '../keyedHash.js';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
 // Carriers put many readers behind one IP address, so only the other limits are tight.
@@ -24,10 +27,10 @@ function deliverCode({ mailer, smsSender }, address, code) {
   if (isPhoneNumber(address)) return smsSender.send({ to: address, text: subject });
 
   const text = [
-    `Your Sarsarti code is ${code}. It works once, within ${CODE_LIFETIME_MINUTES} minutes.`,
+    `Your Sarsarti code is ${code}. It works once, within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
     'If you did not ask for it, you can ignore this message.',
     '',
-    `तपाईंको सरसर्ती कोड ${code} हो। यो ${localizeDigits(CODE_LIFETIME_MINUTES, 'ne')} मिनेटभित्र एक पटक मात्र चल्छ।`,
+    `तपाईंको सरसर्ती कोड ${code} हो। यो ${localizeDigits(SIGN_IN_CODE_LIFETIME_MINUTES, 'ne')} मिनेटभित्र एक पटक मात्र चल्छ।`,
     'तपाईंले मागेको होइन भने यो सन्देशलाई वास्ता नगर्नुहोस्।',
   ].join('\n');
   return mailer.send({ to: address, subject, text });
@@ -39,7 +42,7 @@ async function storeNewCode(services, address) {
   const record = {
     codeHash: hashCode(services, address, code),
     attemptCount: 0,
-    expiresAt: new Date(services.clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+    expiresAt: new Date(services.clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await services.db.signInCode.upsert({
     where: { addressHash },

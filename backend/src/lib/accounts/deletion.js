@@ -1,0 +1,44 @@
+// Deletion has two steps: the request closes the account, and a job erases its data.
+import { enqueueJob } from '../jobQueue.js';
+import { assertNotLastAdmin } from '../staff.js';
+import { runInTransaction } from '../transaction.js';
+
+export const ERASE_ACCOUNT_JOB = 'eraseAccount';
+
+/** Ends every session, hides the user's posts and frees the address for a new account. */
+export function deleteAccount(services, userId) {
+  return runInTransaction(services, async (transaction) => {
+    const { db, clock } = transaction;
+    await assertNotLastAdmin(transaction, userId);
+    await db.session.deleteMany({ where: { userId } });
+    await db.user.updateMany({
+      where: { id: userId },
+      data: {
+        address: null,
+        displayName: '',
+        avatarId: null,
+        role: 'member',
+        deletedAt: clock.now(),
+      },
+    });
+    await enqueueJob(transaction, ERASE_ACCOUNT_JOB, { userId });
+  });
+}
+
+/** Removes a deleted account's rows and files. Images that the newsroom has used are kept. */
+export async function eraseAccount({ db, mediaStore }, { userId }) {
+  const user = await db.user.findUnique({ where: { id: userId } });
+  if (!user?.deletedAt) return;
+
+  // The User row is deleted last, so a retry after a failure still finds everything that remains.
+  const personalUploads = { uploaderId: userId, isEditorial: false };
+  const uploads = await db.media.findMany({ where: personalUploads, select: { id: true } });
+  for (const { id } of uploads) await mediaStore.remove(id);
+  await db.post.deleteMany({ where: { authorId: userId } });
+  await db.story.deleteMany({ where: { authorId: userId, kind: 'community' } });
+  await db.story.updateMany({ where: { authorId: userId }, data: { authorId: null } });
+  await db.media.deleteMany({ where: personalUploads });
+  await db.device.deleteMany({ where: { userId } });
+  // Foreign keys cascade to the remaining rows, and triggers correct the counts.
+  await db.user.deleteMany({ where: { id: userId } });
+}
