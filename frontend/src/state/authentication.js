@@ -1,0 +1,50 @@
+// Signing in, signing out and deleting the account: the changes of member that every subject follows.
+import { useMutation } from '@tanstack/react-query';
+import {
+  deleteAccount,
+  postCodeRequest,
+  postSignIn,
+  postSignOut,
+} from '../services/api/account.js';
+import { syncSubjects } from './lifecycle.js';
+import { queryClient } from './queryClient.js';
+import { clearSession, storeSession, useStoredUser } from './session.js';
+import { subjects } from './subjects.js';
+
+export const hasUnsentChanges = () => subjects.some((subject) => subject.hasUnsentChanges?.());
+
+async function clearMemberData() {
+  clearSession();
+  // One subject's failure must not leave the other subjects' data on the device.
+  await Promise.allSettled(subjects.map(async (subject) => subject.clearMemberData?.()));
+}
+
+function reloadServerData() {
+  queryClient.invalidateQueries();
+  syncSubjects();
+}
+
+/** Removes the session and the member's data from the device, without contacting the server. */
+export async function switchToGuest() {
+  await clearMemberData();
+  reloadServerData();
+}
+
+export function signOut() {
+  // Sign-out also works offline: the token is discarded, and its session expires on the server.
+  postSignOut().catch(() => {});
+  return switchToGuest();
+}
+
+async function signIn({ credential, termsAcceptedAt }) {
+  const session = await postSignIn({ credential, termsAcceptedAt });
+  const previousUser = useStoredUser.getState().user;
+  if (previousUser && previousUser.id !== session.user.id) await clearMemberData();
+  await storeSession(session);
+  reloadServerData();
+}
+
+export const useSendCode = () => useMutation({ mutationFn: postCodeRequest });
+export const useSignIn = () => useMutation({ mutationFn: signIn });
+export const useDeleteAccount = () =>
+  useMutation({ mutationFn: deleteAccount, onSuccess: switchToGuest });
