@@ -29,12 +29,13 @@ model ReactionCount {
 }
 
 model Bookmark {
-  userId  String
-  user    User     @relation(fields: [userId], references: [id], onDelete: Cascade)
-  storyId String
-  story   Story    @relation(fields: [storyId], references: [id], onDelete: Cascade)
-  savedAt DateTime @db.Timestamptz(3)
+  userId    String
+  user      User      @relation(fields: [userId], references: [id], onDelete: Cascade)
+  /// Not a foreign key: a bookmark outlives a deleted story, to show that it is unavailable.
+  storyId   String
+  /// Null in a tombstone, which stops an older offline save from restoring a removed bookmark.
+  savedAt   DateTime? @db.Timestamptz(3)
+  changedAt DateTime  @default(now()) @db.Timestamptz(3)
 
   @@id([userId, storyId])
-  @@index([storyId])
 }

@@ -1,6 +1,8 @@
 model Pack {
-  date  DateTime   @id @db.Date
-  items PackItem[]
+  date        DateTime   @id @db.Date
+  /// True when the server chose the stories because no editor had.
+  isAutomatic Boolean    @default(false)
+  items       PackItem[]
 }
 
 model PackItem {

@@ -48,7 +48,6 @@ model Story {
   /// The lexemes from lib/search/lexemes.js, written on every insert and update.
   searchVector Unsupported("tsvector")?
 
-  bookmarks     Bookmark[]
   images        StoryImage[]
   packItems     PackItem[]
   post          Post?

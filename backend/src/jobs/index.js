@@ -4,7 +4,6 @@ import { accountJobs } from './accounts.js';
 import { authJobs } from './auth.js';
 import { communityJobs } from './community.js';
 import { notificationJobs } from './notifications.js';
-import { packJobs } from './packs.js';
 import { sourceJobs } from './sources.js';
 import { storyJobs } from './stories.js';
 
@@ -13,7 +12,6 @@ export const jobs = [
   ...authJobs,
   ...communityJobs,
   ...notificationJobs,
-  ...packJobs,
   ...sourceJobs,
   ...storyJobs,
 ];
