@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { parseMoney } from '../money.js';
+import { findRateItem, KIND_RULES, RATE_ITEMS, RATE_KINDS } from '../rates/catalog.js';
+import { PRICE_FIELDS } from '../rates/prices.js';
+import { allowBlank, createListSchema, dateSchema, idSchema } from './common.js';
+import { withMessages } from './messages.js';
+
+const ZERO = '0.00';
+
+const kindSchema = z.enum(RATE_KINDS);
+const decimalSchema = z.string().regex(/^-?\d+\.\d\d$/);
+const pricesSchema = z.object({
+  buy: decimalSchema.nullable(),
+  sell: decimalSchema.nullable(),
+  price: decimalSchema.nullable(),
+});
+const datedPricesSchema = pricesSchema.extend({ code: z.string(), date: z.iso.date() });
+
+function addIssue(context, message, path = []) {
+  context.addIssue({ code: 'custom', ...withMessages({ en: message }, path) });
+  return z.NEVER;
+}
+
+const moneyInputSchema = z.union([z.string(), z.number()]).transform((input, context) => {
+  const { amount, problem } = parseMoney(String(input));
+  return amount ?? addIssue(context, problem);
+});
+
+function findPriceProblem(item, field, amount) {
+  if (!KIND_RULES[item.kind].priceFields.includes(field)) {
+    return amount && `Leave this blank for ${item.label}.`;
+  }
+  if (item.isOptional) return null;
+  if (amount === null) return 'This is required.';
+  return amount === ZERO ? 'Enter a price above zero.' : null;
+}
+
+/** One item's prices as an editor enters them. Zero for an optional item means not published. */
+export const rateEntrySchema = z
+  .object({
+    code: z.enum(RATE_ITEMS.map((item) => item.code)),
+    buy: allowBlank(moneyInputSchema),
+    sell: allowBlank(moneyInputSchema),
+    price: allowBlank(moneyInputSchema),
+  })
+  .transform((entry, context) => {
+    for (const field of PRICE_FIELDS) {
+      const problem = findPriceProblem(findRateItem(entry.code), field, entry[field]);
+      if (problem) addIssue(context, problem, [field]);
+    }
+    return entry.price === ZERO ? { ...entry, price: null } : entry;
+  });
+
+export const rateQuerySchema = z.object({ kind: kindSchema });
+
+/** A missing `date` means today. */
+export const rateDaySchema = z.object({ kind: kindSchema, date: allowBlank(dateSchema) });
+
+export const ratePublicationSchema = z.object({
+  date: allowBlank(dateSchema),
+  rates: z
+    .array(rateEntrySchema)
+    .min(1)
+    .max(RATE_ITEMS.length)
+    .refine(
+      (rates) => new Set(rates.map((rate) => rate.code)).size === rates.length,
+      withMessages({ en: 'List each code once.' }),
+    ),
+  allowAnomalies: z.boolean().default(false),
+});
+
+export const heldReadingDecisionSchema = z.object({ decision: z.enum(['accept', 'dismiss']) });
+
+export const rateSchema = pricesSchema.extend({
+  kind: kindSchema,
+  code: z.string(),
+  label: z.string(),
+  nepaliLabel: z.string(),
+  unit: z.string().meta({ description: '"1", "10" or "100" of a currency, "tola" or "litre"' }),
+  tenGramPrice: decimalSchema.nullable(),
+  change: decimalSchema.nullable(),
+  effectiveAt: z.iso.datetime(),
+  checkedAt: z.iso.datetime(),
+});
+
+export const rateListSchema = createListSchema(rateSchema).extend({
+  hasSourceWarning: z.boolean(),
+});
+
+export const rateHistorySchema = createListSchema(datedPricesSchema);
+
+export const rateStatusSchema = z.object({
+  kind: kindSchema,
+  isConfirmed: z.boolean(),
+  heldCount: z.int(),
+});
+
+const heldReadingSchema = datedPricesSchema.extend({
+  id: idSchema,
+  label: z.string(),
+  message: z.string(),
+  canAccept: z.boolean(),
+});
+
+export const rateDeskSchema = rateListSchema.extend({
+  date: z.iso.date(),
+  statuses: z.array(rateStatusSchema),
+  heldReadings: z.array(heldReadingSchema),
+});
+
+export const importedRateSchema = datedPricesSchema.extend({
+  kind: kindSchema,
+  label: z.string(),
+  unit: z.string(),
+  outcome: z.enum(['published', 'unchanged', 'held', 'skipped']),
+  message: z.string().nullable(),
+});
