@@ -35,21 +35,27 @@ function findPriceProblem(item, field, amount) {
   return amount === ZERO ? 'Enter a price above zero.' : null;
 }
 
-/** One item's prices as an editor enters them. Zero for an optional item means not published. */
-export const rateEntrySchema = z
-  .object({
-    code: z.enum(RATE_ITEMS.map((item) => item.code)),
-    buy: allowBlank(moneyInputSchema),
-    sell: allowBlank(moneyInputSchema),
-    price: allowBlank(moneyInputSchema),
-  })
-  .transform((entry, context) => {
-    for (const field of PRICE_FIELDS) {
-      const problem = findPriceProblem(findRateItem(entry.code), field, entry[field]);
-      if (problem) addIssue(context, problem, [field]);
-    }
-    return entry.price === ZERO ? { ...entry, price: null } : entry;
-  });
+function checkPrices(entry, context) {
+  for (const field of PRICE_FIELDS) {
+    const problem = findPriceProblem(findRateItem(entry.code), field, entry[field]);
+    if (problem) addIssue(context, problem, [field]);
+  }
+  // Zero for an optional item means that it is not published.
+  return entry.price === ZERO ? { ...entry, price: null } : entry;
+}
+
+/** One item's prices as an editor enters them, plus the fields of `extraShape`. */
+export function createRateEntrySchema(extraShape) {
+  return z
+    .object({
+      code: z.enum(RATE_ITEMS.map((item) => item.code)),
+      buy: allowBlank(moneyInputSchema),
+      sell: allowBlank(moneyInputSchema),
+      price: allowBlank(moneyInputSchema),
+      ...extraShape,
+    })
+    .transform(checkPrices);
+}
 
 export const rateQuerySchema = z.object({ kind: kindSchema });
 
@@ -59,7 +65,7 @@ export const rateDaySchema = z.object({ kind: kindSchema, date: allowBlank(dateS
 export const ratePublicationSchema = z.object({
   date: allowBlank(dateSchema),
   rates: z
-    .array(rateEntrySchema)
+    .array(createRateEntrySchema())
     .min(1)
     .max(RATE_ITEMS.length)
     .refine(
@@ -67,6 +73,12 @@ export const ratePublicationSchema = z.object({
       withMessages({ en: 'List each code once.' }),
     ),
   allowAnomalies: z.boolean().default(false),
+});
+
+/** `date` applies to a spreadsheet without a date column. */
+export const rateImportQuerySchema = z.object({
+  date: allowBlank(dateSchema),
+  allowAnomalies: z.stringbool().default(false),
 });
 
 export const heldReadingDecisionSchema = z.object({ decision: z.enum(['accept', 'dismiss']) });
@@ -109,6 +121,8 @@ export const rateDeskSchema = rateListSchema.extend({
 });
 
 export const importedRateSchema = datedPricesSchema.extend({
+  row: z.int().nullable(),
+  effectiveAt: z.iso.datetime().nullable(),
   kind: kindSchema,
   label: z.string(),
   unit: z.string(),

@@ -50,3 +50,9 @@ model HeldReading {
 
   @@index([settledAt, kind])
 }
+
+/// The kind of rate, and so the format, that a source's URL was found to serve.
+model RateEndpoint {
+  urlHash String   @id
+  kind    RateKind
+}

@@ -1,0 +1,58 @@
+// Reads and writes Rate rows. Outside this file a date is YYYY-MM-DD and a price a decimal string.
+import { fromDateColumn, toDateColumn } from '../dateColumns.js';
+import { runInTransaction } from '../transaction.js';
+
+const toPrice = (decimal) => decimal?.toFixed(2) ?? null;
+
+export function fromPriceRow(row) {
+  return {
+    ...row,
+    date: fromDateColumn(row.date),
+    buy: toPrice(row.buy),
+    sell: toPrice(row.sell),
+    price: toPrice(row.price),
+  };
+}
+
+/** Writers decide from what they read, so they take turns: a poll cannot undo a correction. */
+export function runWithRateLock(services, operation) {
+  return runInTransaction(services, async (transaction) => {
+    await transaction.db.$executeRaw`LOCK TABLE "Rate" IN SHARE ROW EXCLUSIVE MODE`;
+    return operation(transaction);
+  });
+}
+
+/** Returns up to `count` rates per code that are dated `date` or earlier, newest first. */
+export async function findLatestRates({ db }, { codes, date, count = 1 }) {
+  const rows = await db.$queryRaw`
+    SELECT latest.*
+    FROM unnest(${codes}::text[]) AS item(code)
+    CROSS JOIN LATERAL (
+      SELECT * FROM "Rate"
+      WHERE "Rate".code = item.code AND "Rate".date <= ${date}::date
+      ORDER BY "Rate".date DESC
+      LIMIT ${count}
+    ) AS latest
+    ORDER BY latest.date DESC`;
+  return rows.map(fromPriceRow);
+}
+
+/** Returns each code's rate in force on `date` and all its later ones, oldest first. */
+export async function findRatesSince(services, { codes, date }) {
+  const ratesInForce = await findLatestRates(services, { codes, date });
+  const laterRows = await services.db.rate.findMany({
+    where: { code: { in: codes }, date: { gt: toDateColumn(date) } },
+    orderBy: { date: 'asc' },
+  });
+  return [...ratesInForce.toReversed(), ...laterRows.map(fromPriceRow)];
+}
+
+/** Inserts or replaces `rates` in one statement. Each code and date may occur only once. */
+export async function saveRates({ db }, rates) {
+  await db.$executeRaw`
+    INSERT INTO "Rate"
+    SELECT * FROM jsonb_populate_recordset(NULL::"Rate", ${JSON.stringify(rates)}::jsonb)
+    ON CONFLICT (code, date) DO UPDATE SET
+      buy = excluded.buy, sell = excluded.sell, price = excluded.price, origin = excluded.origin,
+      "effectiveAt" = excluded."effectiveAt", "checkedAt" = excluded."checkedAt"`;
+}

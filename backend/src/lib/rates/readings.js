@@ -1,0 +1,75 @@
+// Plans readings against the stored rates, and stores the planned steps.
+import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { pickPrices } from '@sarsarti/rules/rates/prices.js';
+import { toDateColumn } from '../dateColumns.js';
+import { getFingerprint, planEditorReadings, planSourceReadings } from './planning.js';
+import { findRatesSince, saveRates } from './rateRecords.js';
+
+export const TOO_FAR_AHEAD_MESSAGE = 'A rate can be dated tomorrow at the latest.';
+
+/** The bank and the oil corporation announce a price on the evening before it takes effect. */
+export const getLastAllowedDate = ({ clock }) => addDays(toNepalDate(clock.now()), 1);
+
+function findAffectedRates(services, readings) {
+  if (readings.length === 0) return [];
+  const codes = [...new Set(readings.map((reading) => reading.code))];
+  const [firstDate] = readings.map((reading) => reading.date).sort();
+  return findRatesSince(services, { codes, date: firstDate });
+}
+
+export async function loadSourcePlan(services, readings) {
+  const settledReadings = await services.db.heldReading.findMany({
+    where: { fingerprint: { in: readings.map(getFingerprint) }, settledAt: { not: null } },
+  });
+  const settledFingerprints = new Set(settledReadings.map((held) => held.fingerprint));
+  const storedRates = await findAffectedRates(services, readings);
+  return planSourceReadings(storedRates, readings, settledFingerprints);
+}
+
+export async function loadEditorPlan(services, readings) {
+  const storedRates = await findAffectedRates(services, readings);
+  return planEditorReadings(storedRates, readings, services.clock.now());
+}
+
+function toHeldReadingRow({ reading, anomaly }) {
+  return {
+    fingerprint: getFingerprint(reading),
+    kind: reading.kind,
+    code: reading.code,
+    date: toDateColumn(reading.date),
+    ...pickPrices(reading),
+    effectiveAt: reading.effectiveAt,
+    anomaly: anomaly.type,
+    message: anomaly.message,
+  };
+}
+
+/** A good price settles whatever was held for its own day or an earlier one. */
+async function settleHeldReadings({ db, clock }, goodReadings) {
+  const lastDateByCode = new Map(goodReadings.map(({ code, date }) => [code, date]));
+  const superseded = [...lastDateByCode].map(([code, date]) => ({
+    code,
+    date: { lte: toDateColumn(date) },
+  }));
+  if (superseded.length === 0) return;
+  await db.heldReading.updateMany({
+    where: { settledAt: null, OR: superseded },
+    data: { settledAt: clock.now() },
+  });
+}
+
+/** Stores `steps`, which are oldest first. Call it under the lock that they were planned in. */
+export async function applyPlan(services, steps) {
+  const rates = steps.map((step) => step.rate).filter(Boolean);
+  const lastRateByKey = new Map(rates.map((rate) => [`${rate.code} ${rate.date}`, rate]));
+  await saveRates(services, [...lastRateByKey.values()]);
+
+  const heldRows = steps.filter((step) => step.outcome === 'held').map(toHeldReadingRow);
+  await services.db.heldReading.createMany({ data: heldRows, skipDuplicates: true });
+
+  const goodSteps = steps.filter((step) => ['published', 'unchanged'].includes(step.outcome));
+  await settleHeldReadings(
+    services,
+    goodSteps.map((step) => step.reading),
+  );
+}
