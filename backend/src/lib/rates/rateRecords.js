@@ -26,7 +26,7 @@ export function runWithRateLock(services, operation) {
 export async function findLatestRates({ db }, { codes, date, count = 1 }) {
   const rows = await db.$queryRaw`
     SELECT latest.*
-    FROM unnest(${codes}::text[]) AS item(code)
+    FROM unnest(${[...new Set(codes)]}::text[]) AS item(code)
     CROSS JOIN LATERAL (
       SELECT * FROM "Rate"
       WHERE "Rate".code = item.code AND "Rate".date <= ${date}::date

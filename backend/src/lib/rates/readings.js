@@ -12,7 +12,7 @@ export const getLastAllowedDate = ({ clock }) => addDays(toNepalDate(clock.now()
 
 function findAffectedRates(services, readings) {
   if (readings.length === 0) return [];
-  const codes = [...new Set(readings.map((reading) => reading.code))];
+  const codes = readings.map((reading) => reading.code);
   const [firstDate] = readings.map((reading) => reading.date).sort();
   return findRatesSince(services, { codes, date: firstDate });
 }
