@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '[^/]*react-native',
   '@[^/]+/react-native',
   '@react-navigation',
+  'country-flag-icons',
   'thumbhash',
 ];
 
