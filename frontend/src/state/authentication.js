@@ -36,6 +36,14 @@ export function signOut() {
   return switchToGuest();
 }
 
+/** Returns false, and stays signed in, if some changes could not be sent. */
+async function syncAndSignOut() {
+  if (hasUnsentChanges()) await syncSubjects();
+  if (hasUnsentChanges()) return false;
+  await signOut();
+  return true;
+}
+
 async function signIn({ credential, termsAcceptedAt }) {
   const session = await postSignIn({ credential, termsAcceptedAt });
   const previousUser = useStoredUser.getState().user;
@@ -46,5 +54,6 @@ async function signIn({ credential, termsAcceptedAt }) {
 
 export const useSendCode = () => useMutation({ mutationFn: postCodeRequest });
 export const useSignIn = () => useMutation({ mutationFn: signIn });
-export const useDeleteAccount = () =>
-  useMutation({ mutationFn: deleteAccount, onSuccess: switchToGuest });
+export const useSyncAndSignOut = () => useMutation({ mutationFn: syncAndSignOut });
+export const useDeleteAccount = ({ onSuccess }) =>
+  useMutation({ mutationFn: () => deleteAccount().then(switchToGuest), onSuccess });
