@@ -14,9 +14,12 @@ import { subjects } from './subjects.js';
 export const hasUnsentChanges = () => subjects.some((subject) => subject.hasUnsentChanges?.());
 
 async function clearMemberData() {
+  // Subjects are called while the member is still current, and one failure does not stop the rest.
+  const cleanups = subjects.map(async (subject) => subject.clearMemberData?.());
   clearSession();
-  // One subject's failure must not leave the other subjects' data on the device.
-  await Promise.allSettled(subjects.map(async (subject) => subject.clearMemberData?.()));
+  // A request in flight carries the member's token. Static queries are never refetched, so they stay.
+  const cancellation = queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
+  await Promise.allSettled([...cleanups, cancellation]);
 }
 
 function reloadServerData() {
