@@ -77,7 +77,9 @@ export const postSchema = z.object({
   authorId: z.string(),
   type: z.enum(POST_TYPES),
   fields: z.record(z.string(), z.unknown()),
-  imageUrl: z.string().describe('Signed, and valid for a day, while the public cannot load it.'),
+  imageUrl: z
+    .string()
+    .describe('Unless the post is published, a signed URL that lasts a day or two.'),
   category: z.enum(STORY_CATEGORIES).nullable(),
   status: z.enum(POST_STATUSES),
   reason: z.string().nullable().describe('Why the post was rejected or removed.'),

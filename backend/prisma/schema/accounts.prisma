@@ -30,6 +30,7 @@ model User {
   bookmarks       Bookmark[]
   devices         Device[]
   packCompletions PackCompletion[]
+  postEvents      PostEvent[]
   posts           Post[]
   reactions       Reaction[]
   sessions        Session[]

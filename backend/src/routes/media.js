@@ -35,9 +35,11 @@ export const mediaRoutes = [
     summary: 'Download a rendition of an image',
     permission: 'anonymous',
     params: z.object({ id: idSchema, fileName: z.enum(Object.values(RENDITION_FILE_NAMES)) }),
+    query: z.object({ signature: z.string().max(100).optional() }),
     contentType: 'image/*',
-    async handle(services, { params, response }) {
-      response.setHeader('Cache-Control', await authorizeImage(services, { mediaId: params.id }));
+    async handle(services, { params, query, response }) {
+      const cacheControl = await authorizeImage(services, { mediaId: params.id, ...query });
+      response.setHeader('Cache-Control', cacheControl);
       response.sendFile(params.fileName, { root: services.mediaStore.getDirectory(params.id) });
     },
   },

@@ -1,0 +1,34 @@
+// Deletes images that nothing refers to.
+import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+
+const MEMBER_RETENTION_DAYS = 1;
+// An editor's unsaved draft may refer to an upload for days.
+const DEFAULT_RETENTION_DAYS = 14;
+
+const UNUSED_IMAGE_FILTER = {
+  isEditorial: false,
+  avatarOwner: null,
+  posts: { none: {} },
+  storyImages: { none: {} },
+  memes: { none: {} },
+  wireItems: { none: {} },
+};
+
+/** Call this outside a transaction, because a rollback cannot restore the files. */
+export async function deleteImageIfUnused({ db, mediaStore }, id) {
+  const { count } = await db.media.deleteMany({ where: { id, ...UNUSED_IMAGE_FILTER } });
+  if (count > 0) await mediaStore.remove(id);
+}
+
+export async function deleteUnusedImages(services) {
+  const olderThan = (days) => ({ lt: new Date(services.clock.now() - days * DAY_MS) });
+  const images = await services.db.media.findMany({
+    where: {
+      ...UNUSED_IMAGE_FILTER,
+      createdAt: olderThan(MEMBER_RETENTION_DAYS),
+      OR: [{ uploader: { role: 'member' } }, { createdAt: olderThan(DEFAULT_RETENTION_DAYS) }],
+    },
+    select: { id: true },
+  });
+  for (const { id } of images) await deleteImageIfUnused(services, id);
+}
