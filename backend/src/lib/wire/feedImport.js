@@ -1,0 +1,67 @@
+// The two ways in which items reach the wire: an uploaded file and a polled source.
+import { MAX_FEED_BYTES } from '@sarsarti/rules/schemas/wire.js';
+import { recordAudit } from '../audit.js';
+import { ValidationError } from '../errors.js';
+import { SourceError } from '../sources/sourceError.js';
+import { runInTransaction } from '../transaction.js';
+import { parseFeedDrafts } from './drafts.js';
+import { computeItemHashes, markDuplicates } from './duplicates.js';
+import { enqueueImageDownload } from './wireImages.js';
+
+/** Stores the drafts that are not duplicates and returns their count. Call it in a transaction. */
+async function storeNewDrafts(services, drafts) {
+  const receivedAt = services.clock.now();
+  const buildRow = (draft) => {
+    const { row, guid, isDuplicate, ...columns } = draft;
+    return { ...columns, ...computeItemHashes(draft), receivedAt };
+  };
+  // Ids ascend and the wire lists them descending, so reversing preserves the feed's order.
+  const items = await services.db.wireItem.createManyAndReturn({
+    data: drafts.filter((draft) => !draft.isDuplicate).map(buildRow).reverse(),
+    skipDuplicates: true,
+  });
+  for (const item of items.filter(({ imageUrl }) => imageUrl).reverse()) {
+    await enqueueImageDownload(services, item);
+  }
+  return items.length;
+}
+
+function parseUploadedFeed(file, sourceName) {
+  try {
+    return parseFeedDrafts(file, { sourceName });
+  } catch (error) {
+    throw error instanceof SourceError ? new ValidationError({ file: error.message }) : error;
+  }
+}
+
+export async function importFeedFile(services, { actor, file, preview, sourceName }) {
+  const { drafts, problems } = parseUploadedFeed(file, sourceName);
+  if (drafts.length === 0) {
+    throw new ValidationError({ file: problems[0]?.message ?? 'The feed has no items.' });
+  }
+
+  const markedDrafts = await markDuplicates(services, drafts);
+  if (!preview) {
+    await runInTransaction(services, async (transaction) => {
+      const storedCount = await storeNewDrafts(transaction, markedDrafts);
+      const label = `${drafts[0].sourceName}: ${storedCount} new of ${drafts.length}`;
+      await recordAudit(transaction, { actor, action: 'wire.import', label });
+    });
+  }
+  return { items: markedDrafts.map(({ guid, ...item }) => item), problems };
+}
+
+export async function pollFeedSource(services, source) {
+  const { name: sourceName, category, etag, lastModified } = source;
+  const { isNotModified, body, url, contentType, validators } = await services.fetcher.fetchUrl(
+    source.url,
+    { validators: { etag, lastModified }, maxBytes: MAX_FEED_BYTES },
+  );
+  if (isNotModified) return {};
+
+  const { drafts, problems } = parseFeedDrafts(body, { url, contentType, sourceName, category });
+  if (drafts.length === 0 && problems.length > 0) throw new SourceError(problems[0].message);
+  const markedDrafts = await markDuplicates(services, drafts);
+  await runInTransaction(services, (transaction) => storeNewDrafts(transaction, markedDrafts));
+  return { validators };
+}
