@@ -9,16 +9,15 @@ let clockOffsetMs = 0;
 
 export const getServerTimeMs = () => Date.now() + clockOffsetMs;
 
-export async function sendRequest(method, url, { query, body, ...options } = {}) {
+export async function sendRequest(method, url, { query, body, headers, ...options } = {}) {
   const { token } = useSessionStore.getState();
   try {
-    const headers = { Authorization: token && `Bearer ${token}` };
     const response = await axios.request({
       method,
       url,
       params: query,
       data: body,
-      headers,
+      headers: { Authorization: token && `Bearer ${token}`, ...headers },
       timeout: REQUEST_TIMEOUT_MS,
       ...options,
     });
@@ -29,7 +28,7 @@ export async function sendRequest(method, url, { query, body, ...options } = {})
     if (details.code === 'invalid_token' && token === useSessionStore.getState().token) {
       useSessionStore.setState({ token: null });
     }
-    throw Object.assign(new Error(), details, { status: response?.status });
+    throw Object.assign(new Error(), details, { status: response?.status, body: response?.data });
   }
 }
 
