@@ -72,6 +72,14 @@ export const TYPOGRAPHY = {
   small: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 18 },
 };
 
+// A card's type steps down through these scales once its image has shrunk to the minimum.
+export const MIN_CARD_IMAGE_HEIGHT = 72;
+export const CARD_TYPE_SCALES = [
+  { title: TYPOGRAPHY.headline, summary: TYPOGRAPHY.body },
+  { title: { fontSize: 19, lineHeight: 27 }, summary: { fontSize: 15, lineHeight: 22 } },
+  { title: { fontSize: 17, lineHeight: 24 }, summary: { fontSize: 14, lineHeight: 20 } },
+];
+
 export const RADII = { small: 12, medium: 16, large: 24, pill: 999 };
 export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;

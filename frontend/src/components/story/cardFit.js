@@ -1,21 +1,15 @@
 // Fits a story's text on its card. The image shrinks first, then the type steps down, and only at
 // large system text sizes is the summary truncated.
-import { TYPOGRAPHY } from '@sarsarti/rules/tokens.js';
+import { CARD_TYPE_SCALES, MIN_CARD_IMAGE_HEIGHT } from '@sarsarti/rules/tokens.js';
 
-const MIN_IMAGE_HEIGHT = 72;
-
-export const TYPE_SCALES = [
-  { title: TYPOGRAPHY.headline, summary: TYPOGRAPHY.body },
-  { title: { fontSize: 19, lineHeight: 27 }, summary: { fontSize: 15, lineHeight: 22 } },
-  { title: { fontSize: 17, lineHeight: 24 }, summary: { fontSize: 14, lineHeight: 20 } },
-];
+export const TYPE_SCALES = CARD_TYPE_SCALES;
 
 export const INITIAL_FIT = { scaleIndex: 0, isTruncated: false };
 
 /** Returns the fit to try after the text measured `textHeight` with `fit`; the same one if it fits. */
 export function getNextFit(
   fit,
-  { availableHeight, textHeight, fontScale, minImageHeight = MIN_IMAGE_HEIGHT },
+  { availableHeight, textHeight, fontScale, minImageHeight = MIN_CARD_IMAGE_HEIGHT },
 ) {
   if (fit.isTruncated || textHeight <= availableHeight - minImageHeight) return fit;
   // A reader who chose large text keeps it.

@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '@sarsarti/rules/categoryNames.js';
+
 export default {
   en: {
     appName: 'Sarsarti',
@@ -14,16 +16,7 @@ export default {
     offlineTitle: 'You are offline',
     errorTitle: 'This did not load',
     tabs: { Home: 'Home', Discover: 'Discover', Create: 'Create', Profile: 'Profile' },
-    categories: {
-      all: 'All',
-      national: 'National',
-      international: 'International',
-      politics: 'Politics',
-      sports: 'Sports',
-      photography: 'Photography',
-      world: 'World',
-      community: 'Community',
-    },
+    categories: CATEGORY_NAMES.en,
     timeAgo: {
       underMinute: 'Just now',
       minutes: '{{count}} min ago',
@@ -61,16 +54,7 @@ export default {
     offlineTitle: 'तपाईं अफलाइन हुनुहुन्छ',
     errorTitle: 'लोड हुन सकेन',
     tabs: { Home: 'गृह', Discover: 'अन्वेषण', Create: 'पोस्ट', Profile: 'प्रोफाइल' },
-    categories: {
-      all: 'सबै',
-      national: 'राष्ट्रिय',
-      international: 'अन्तर्राष्ट्रिय',
-      politics: 'राजनीति',
-      sports: 'खेलकुद',
-      photography: 'तस्बिर',
-      world: 'विश्व',
-      community: 'समुदाय',
-    },
+    categories: CATEGORY_NAMES.ne,
     timeAgo: {
       underMinute: 'भर्खरै',
       minutes: '{{count}} मिनेटअघि',
