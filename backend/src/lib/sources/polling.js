@@ -1,6 +1,6 @@
 // Polls sources when they are due, and backs off from those that fail.
 import { HOUR_MS, MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
-import { enqueueJob } from '../jobQueue.js';
+import { enqueueJob, LOW_PRIORITY } from '../jobQueue.js';
 import { POLLERS_BY_KIND } from './pollers.js';
 
 const MAX_BACKOFF_MS = 6 * HOUR_MS;
@@ -58,8 +58,7 @@ export async function pollSourceIfDue(services, { sourceId }) {
 export async function enqueueDueSources(services) {
   const sources = await services.db.source.findMany({ where: buildDueFilter(services.clock) });
   for (const { id } of sources) {
-    // One serial queue keeps slow sources from occupying every job worker.
-    const options = { jobKey: `pollSource:${id}`, queueName: 'fetch' };
+    const options = { jobKey: `pollSource:${id}`, priority: LOW_PRIORITY };
     await enqueueJob(services, 'pollSourceIfDue', { sourceId: id }, options);
   }
 }

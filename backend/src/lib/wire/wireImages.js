@@ -2,14 +2,14 @@
 import sharp from 'sharp';
 import { MAX_IMAGE_MEGAPIXELS } from '@sarsarti/rules/images.js';
 import { ApiError } from '../errors.js';
-import { enqueueJob } from '../jobQueue.js';
+import { enqueueJob, LOW_PRIORITY } from '../jobQueue.js';
 import { storeImage } from '../media/uploads.js';
 import { SourceError } from '../sources/sourceError.js';
 
 const MAX_WIRE_IMAGE_BYTES = 10 * 1024 * 1024;
 
 export function enqueueImageDownload(services, item) {
-  return enqueueJob(services, 'downloadWireImage', { id: item.id }, { queueName: 'fetch' });
+  return enqueueJob(services, 'downloadWireImage', { id: item.id }, { priority: LOW_PRIORITY });
 }
 
 /** Outlets often serve WebP, which storeImage does not accept. */
