@@ -1,8 +1,15 @@
 // Reads editorial stories as the newsroom sees them, in any status.
+import { Prisma } from '@prisma/client';
 import { buildImageUrl } from '@sarsarti/rules/images.js';
 import { NotFoundError } from '../errors.js';
-import { findPage } from '../pagination.js';
+import { decodeCursor, findPage, PAGE_SIZE } from '../pagination.js';
+import { buildMatchFilter } from '../search/matchTiers.js';
+import { RECENT_WINDOW_SIZE } from '../search/storySearch.js';
 import { STORY_IMAGES_INCLUDE } from './storyRecords.js';
+
+const { sql, empty, raw } = Prisma;
+
+const LAST_UPDATED_FIRST = sql`story."updatedAt" DESC, story.id DESC`;
 
 export function serializeDeskStory({ settings }, story) {
   const isScheduled = story.status === 'scheduled';
@@ -42,13 +49,38 @@ export async function getDeskStory(services, { id }) {
   return serializeDeskStory(services, await getEditorialRecord(services, id));
 }
 
-export function listDeskStories(services, { q, status, cursor }) {
+function buildListFilter({ status, cursor }) {
+  const position = cursor && decodeCursor(cursor);
+  return sql`story.kind = 'editorial'
+    ${status ? sql`AND story.status = ${status}::"StoryStatus"` : empty}
+    ${position ? sql`AND (story."updatedAt", story.id) < (${position.timestamp}, ${position.id})` : empty}`;
+}
+
+/** Scans recent stories, which suffices for a common word, and otherwise uses the search index. */
+async function findMatchingIds({ db }, { q, status, cursor }) {
+  const listFilter = buildListFilter({ status, cursor });
+  const recentMatches = await db.$queryRaw`
+    SELECT id FROM (
+      SELECT * FROM "Story" story WHERE ${listFilter} ORDER BY ${LAST_UPDATED_FIRST}
+      LIMIT ${raw(String(RECENT_WINDOW_SIZE))}
+    ) story
+    WHERE ${buildMatchFilter(q)} ORDER BY ${LAST_UPDATED_FIRST} LIMIT ${PAGE_SIZE + 1}`;
+  if (recentMatches.length > PAGE_SIZE) return recentMatches.map((match) => match.id);
+
+  const matches = await db.$queryRaw`
+    WITH match AS MATERIALIZED (
+      SELECT id, kind, status, "updatedAt" FROM "Story" story WHERE ${buildMatchFilter(q)}
+    )
+    SELECT id FROM match story
+    WHERE ${listFilter} ORDER BY ${LAST_UPDATED_FIRST} LIMIT ${PAGE_SIZE + 1}`;
+  return matches.map((match) => match.id);
+}
+
+export async function listDeskStories(services, { q, status, cursor }) {
   return findPage(services.db.story, {
-    where: {
-      kind: 'editorial',
-      status: status ?? undefined,
-      title: q ? { contains: q, mode: 'insensitive' } : undefined,
-    },
+    where: q
+      ? { id: { in: await findMatchingIds(services, { q, status, cursor }) } }
+      : { kind: 'editorial', status: status ?? undefined },
     include: STORY_IMAGES_INCLUDE,
     timestampField: 'updatedAt',
     cursor,

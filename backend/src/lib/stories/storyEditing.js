@@ -6,7 +6,7 @@ import { claimEditorialImages } from '../media/uploads.js';
 import { runInTransaction } from '../transaction.js';
 import { getEditorialRecord, serializeDeskStory } from './deskStories.js';
 import { handleFirstPublication } from './publication.js';
-import { insertStoryRecord, updateStoryRecord } from './storyRecords.js';
+import { insertStoryRecord, STORY_IMAGES_INCLUDE, updateStoryRecord } from './storyRecords.js';
 
 // Changing one of these after publication marks the story as corrected.
 const CORRECTABLE_COLUMNS = ['title', 'summary', 'body', 'correctionNote'];
@@ -93,15 +93,24 @@ export function updateStory(services, { actor, id, version, input }) {
 async function findStoryByIdempotencyKey({ db }, idempotencyKey) {
   // Serializes concurrent requests that carry the same key.
   await db.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${idempotencyKey}, 0))`;
-  return db.story.findUnique({ where: { idempotencyKey }, select: { id: true } });
+  return db.story.findUnique({ where: { idempotencyKey }, include: STORY_IMAGES_INCLUDE });
 }
 
-/** A repeated `idempotencyKey` updates the story that it created, so later edits are kept. */
+/** Different input may be an edit or another story, which only the editor can tell apart. */
+async function replayCreation(services, story, input) {
+  const columns = await buildColumns(services, input, story);
+  if (findChangedColumns(story, columns).length === 0) return serializeDeskStory(services, story);
+
+  const error = new ConflictError('already_created', `An earlier attempt saved "${story.title}".`);
+  throw Object.assign(error, { responseFields: { story: serializeDeskStory(services, story) } });
+}
+
+/** A repeated `idempotencyKey` never creates a second story. */
 export function createStory(services, { actor, input, idempotencyKey }) {
   return runInTransaction(services, async (transaction) => {
     const existing =
       idempotencyKey && (await findStoryByIdempotencyKey(transaction, idempotencyKey));
-    if (existing) return updateStory(transaction, { actor, id: existing.id, version: 1, input });
+    if (existing) return replayCreation(transaction, existing, input);
 
     const columns = await buildColumns(transaction, input);
     validateStatus(services, columns);

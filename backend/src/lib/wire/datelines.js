@@ -1,6 +1,6 @@
 // Removes the place and date with which news outlets open a story.
 
-const NEPALI_WORD = String.raw`[\u0900-\u0963\u200c\u200d()/]+`;
+const NEPALI_WORD = String.raw`[\u0900-\u0963()/\u200c-\u200d]+`;
 const NEPALI_MONTH =
   '(?:[बव]ैशाख|जेठ|ज्?य?ेष्ठ|असार|आषाढ|साउन|श्रावण|भदौ|भाद्र|असोज|आश्विन|का[तर]्तिक|मंसिर|मङ्सिर|पु[सष]|पौष|माघ|फागुन|फाल्गुन|चैत|चैत्र)';
 const NEPALI_DAY = '[०-९0-9]{1,2}';

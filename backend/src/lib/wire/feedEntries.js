@@ -51,12 +51,17 @@ function readRssFeed(feed) {
   };
 }
 
-const toHtml = (text) => (text?.type === 'text' ? text.value?.replaceAll('<', '&lt;') : text?.value);
+const toHtml = (text) =>
+  text?.type === 'text' ? text.value?.replaceAll('<', '&lt;') : text?.value;
 
 function readAtomFeed(feed) {
   return {
     title: toHtml(feed.title),
-    baseUrls: [feed.xml?.base, findLinkUrl(feed.links, 'self'), findLinkUrl(feed.links, 'alternate')],
+    baseUrls: [
+      feed.xml?.base,
+      findLinkUrl(feed.links, 'self'),
+      findLinkUrl(feed.links, 'alternate'),
+    ],
     entries: (feed.entries ?? []).map((entry) => ({
       guid: entry.id,
       title: toHtml(entry.title),

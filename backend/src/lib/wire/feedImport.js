@@ -17,7 +17,10 @@ async function storeNewDrafts(services, drafts) {
   };
   // Ids ascend and the wire lists them descending, so reversing preserves the feed's order.
   const items = await services.db.wireItem.createManyAndReturn({
-    data: drafts.filter((draft) => !draft.isDuplicate).map(buildRow).reverse(),
+    data: drafts
+      .filter((draft) => !draft.isDuplicate)
+      .map(buildRow)
+      .reverse(),
     skipDuplicates: true,
   });
   for (const item of items.filter(({ imageUrl }) => imageUrl).reverse()) {

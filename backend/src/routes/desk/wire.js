@@ -44,7 +44,8 @@ export const deskWireRoutes = [
     summary: 'Dismiss a wire item',
     permission: 'editor',
     params: idParamsSchema,
-    handle: (services, { viewer, params }) => dismissWireItem(services, { actor: viewer, ...params }),
+    handle: (services, { viewer, params }) =>
+      dismissWireItem(services, { actor: viewer, ...params }),
   },
   {
     method: 'delete',
@@ -52,7 +53,8 @@ export const deskWireRoutes = [
     summary: 'Return a dismissed item to the wire',
     permission: 'editor',
     params: idParamsSchema,
-    handle: (services, { viewer, params }) => restoreWireItem(services, { actor: viewer, ...params }),
+    handle: (services, { viewer, params }) =>
+      restoreWireItem(services, { actor: viewer, ...params }),
   },
   {
     method: 'post',
