@@ -32,3 +32,7 @@ export function detectLanguage(text) {
   const devanagariCount = words.filter(([word]) => /[\u0904-\u0939]/.test(word)).length;
   return devanagariCount > 0 && devanagariCount * 2 >= words.length ? 'ne' : 'en';
 }
+
+export function splitParagraphs(text) {
+  return text.split(/\s*\n\s*/).filter(Boolean);
+}

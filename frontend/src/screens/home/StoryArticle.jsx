@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { splitParagraphs } from '@sarsarti/rules/text.js';
 import ActionButton from '../../components/ActionButton.jsx';
 import Notice from '../../components/Notice.jsx';
 import { formatByline, formatCategoryLine } from '../../components/story/storyLabels.js';
@@ -15,7 +16,7 @@ export default function StoryArticle({ story }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const paragraphs = story.body?.split(/\n\s*\n/) ?? [];
+  const paragraphs = splitParagraphs(story.body ?? '');
 
   return (
     <View style={styles.article}>
