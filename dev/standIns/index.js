@@ -1,8 +1,10 @@
 import { createPlaceholderAdSlot } from './placeholderAdSlot.jsx';
+import { createSocketStandIn } from './socket.js';
 
 // Keyed by the name of the service that each one provides to the app.
 const STAND_IN_FACTORIES = {
   adSlot: createPlaceholderAdSlot,
+  createSocket: createSocketStandIn,
 };
 
 export function createStandIns(serviceNames) {

@@ -2,6 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import { systemClock } from './clock.js';
 import { connectDatabase } from './database.js';
 import { createFetcher } from './fetcher.js';
+import { DatabaseListener } from './databaseListener.js';
 import { createLogger } from './logger.js';
 import { createMailer } from './mailer.js';
 import { createMediaStore } from './mediaStore.js';
@@ -23,6 +24,7 @@ export function createAdapters(settings, overrides = {}) {
     pool,
     close,
     clock: systemClock,
+    databaseListener: new DatabaseListener(settings, logger),
     secretKey: createSecretKey(settings.appSecret, 'utf8'),
     fetcher: createFetcher(settings),
     mailer: createMailer(settings),

@@ -2,6 +2,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { configureHttpClient } from '../services/httpClient.js';
+import { openSocket } from '../services/liveSocket.js';
 import { recordServerTime, updateTick } from './clock.js';
 import { isOffline, selectIsOffline, setServerReachable, useConnectivity } from './connectivity.js';
 import { restorePersistedQueries } from './queryClient.js';
@@ -16,7 +17,10 @@ export async function syncSubjects() {
 function handleConnectivityChange(connectivity, previousConnectivity) {
   const isOnline = !selectIsOffline(connectivity);
   onlineManager.setOnline(isOnline);
-  if (isOnline && selectIsOffline(previousConnectivity)) syncSubjects();
+  if (isOnline && selectIsOffline(previousConnectivity)) {
+    openSocket();
+    syncSubjects();
+  }
 }
 
 function handleAppStateChange(appState) {

@@ -1,12 +1,6 @@
 // Image files kept for offline reading.
-import {
-  CachesDirectoryPath,
-  downloadFile,
-  mkdir,
-  moveFile,
-  readdir,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, mkdir, moveFile, readdir, unlink } from '@dr.pogodin/react-native-fs';
+import { downloadToFile } from './download.js';
 
 const DIRECTORY = `${CachesDirectoryPath}/offline-images`;
 // Downloads run one at a time and are moved into DIRECTORY only when complete.
@@ -23,9 +17,7 @@ export const imageCache = {
   },
   /** Returns the local URI of the downloaded file. */
   async download(url, fileName) {
-    const { statusCode } = await downloadFile({ fromUrl: url, toFile: PARTIAL_DOWNLOAD_PATH })
-      .promise;
-    if (statusCode !== 200) throw new Error(`Download of ${url} returned status ${statusCode}.`);
+    await downloadToFile(url, PARTIAL_DOWNLOAD_PATH);
     await moveFile(PARTIAL_DOWNLOAD_PATH, `${DIRECTORY}/${fileName}`);
     return toFileUri(fileName);
   },
