@@ -16,10 +16,13 @@ export const isPhoneNumber = (address) => !address.includes('@');
 
 /** Returns a lower-case e-mail address or an E.164 phone number, or null if `input` is neither. */
 export function normalizeAddress(input) {
-  const address = toAsciiDigits(input).replace(/\s/g, '').toLowerCase();
+  // Text copied from Contacts or a chat can carry invisible format characters (Cf).
+  const address = toAsciiDigits(input)
+    .replace(/[\s\p{Cf}]/gu, '')
+    .toLowerCase();
   if (!isPhoneNumber(address)) return z.email().max(254).safeParse(address).data ?? null;
 
-  const digits = address.replace(/[-–().]/g, '');
+  const digits = address.replace(/[\p{Pd}().]/gu, '');
   const nepalNumber = NEPAL_MOBILE_PATTERN.exec(digits)?.[1];
   if (nepalNumber) return `+977${nepalNumber}`;
   const foreignNumber = FOREIGN_PHONE_PATTERN.exec(digits)?.[1];
