@@ -32,4 +32,5 @@ model AuditEntry {
   @@index([createdAt, id])
   @@index([actorId, createdAt])
   @@index([action, createdAt])
+  @@index([targetId])
 }

@@ -1,4 +1,6 @@
 // Deletion has two steps: the request closes the account, and a job erases its data.
+import { consumeSignInCode } from '../auth/signInCodes.js';
+import { NotFoundError } from '../errors.js';
 import { enqueueJob } from '../jobQueue.js';
 import { assertNotLastAdmin } from '../staff.js';
 import { runInTransaction } from '../transaction.js';
@@ -25,6 +27,14 @@ export function deleteAccount(services, userId) {
   });
 }
 
+/** Deletes the account of `credential.address`, for a member who has no app to sign in with. */
+export async function deleteAccountByCredential(services, credential) {
+  await consumeSignInCode(services, credential);
+  const user = await services.db.user.findUnique({ where: { address: credential.address } });
+  if (!user) throw new NotFoundError('Account');
+  await deleteAccount(services, user.id);
+}
+
 /** Removes a deleted account's rows and files. Images that the newsroom has used are kept. */
 export async function eraseAccount({ db, mediaStore }, { userId }) {
   const user = await db.user.findUnique({ where: { id: userId } });
@@ -39,6 +49,10 @@ export async function eraseAccount({ db, mediaStore }, { userId }) {
   await db.story.updateMany({ where: { authorId: userId }, data: { authorId: null } });
   await db.media.deleteMany({ where: personalUploads });
   await db.device.deleteMany({ where: { userId } });
+  await db.auditEntry.updateMany({
+    where: { targetId: userId },
+    data: { targetId: null, label: 'Deleted account' },
+  });
   // Foreign keys cascade to the remaining rows, and triggers correct the counts.
   await db.user.deleteMany({ where: { id: userId } });
 }

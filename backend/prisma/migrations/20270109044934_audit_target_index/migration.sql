@@ -1,0 +1,2 @@
+-- CreateIndex
+CREATE INDEX "AuditEntry_targetId_idx" ON "AuditEntry"("targetId");
