@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
 import MenuGroup from '../../components/account/MenuGroup.jsx';
 import SegmentedChoice from '../../components/account/SegmentedChoice.jsx';
-import MenuRow from '../../components/MenuRow.jsx';
+import SwitchRow from '../../components/account/SwitchRow.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { STORY_LANGUAGE_OPTIONS, THEME_OPTIONS, usePreferences } from '../../state/preferences.js';
@@ -38,16 +37,11 @@ export default function ReadingSettings() {
         values={STORY_LANGUAGE_OPTIONS}
         selectedValue={storyLanguage}
       />
-      <MenuRow
+      <SwitchRow
         label={t('profile.dataSaver')}
         description={t('profile.dataSaverHint')}
-        trailing={
-          <Switch
-            aria-label={t('profile.dataSaver')}
-            value={isDataSaverOn}
-            onValueChange={(isOn) => usePreferences.setState({ isDataSaverOn: isOn })}
-          />
-        }
+        isOn={isDataSaverOn}
+        onChange={(isOn) => usePreferences.setState({ isDataSaverOn: isOn })}
       />
     </MenuGroup>
   );

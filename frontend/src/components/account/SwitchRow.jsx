@@ -1,0 +1,15 @@
+import { Pressable } from 'react-native';
+import { Switch } from 'react-native-paper';
+import MenuRow from '../MenuRow.jsx';
+
+/** The whole row toggles, because the switch alone is smaller than a touch target. */
+export default function SwitchRow({ isOn, onChange, ...rowProps }) {
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
+      <MenuRow
+        {...rowProps}
+        trailing={<Switch aria-label={rowProps.label} value={isOn} onValueChange={onChange} />}
+      />
+    </Pressable>
+  );
+}
