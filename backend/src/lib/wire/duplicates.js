@@ -6,12 +6,12 @@ const TRACKING_PARAMETER = /^(utm_.*|fbclid|gclid|wt_mc|ref|source)$/;
 
 const computeHash = (...parts) => createHash('sha256').update(JSON.stringify(parts)).digest('hex');
 
-/** Ignores the scheme, "www.", a trailing slash and tracking parameters. */
+/** Ignores the scheme, the port, "www.", a trailing slash and tracking parameters. */
 function normalizeLink(link) {
-  const { host, pathname, searchParams, hash } = new URL(link);
+  const { hostname, pathname, searchParams, hash } = new URL(link);
   const parameters = [...searchParams].filter(([name]) => !TRACKING_PARAMETER.test(name));
   return {
-    site: host.replace(/^www\./, ''),
+    site: hostname.replace(/^www\./, ''),
     page: `${pathname.replace(/\/$/, '')}${new URLSearchParams(parameters)}${hash}`,
   };
 }
