@@ -16,6 +16,9 @@ export const MAX_SOURCE_NAME_LENGTH = 80;
 export const MAX_STORY_IMAGES = 10;
 export const STORY_STATUSES = ['draft', 'scheduled', 'published', 'withdrawn'];
 
+// Changing one of these after publication marks the story as corrected.
+export const CORRECTABLE_FIELDS = ['title', 'summary', 'body', 'correctionNote'];
+
 // A draft may be incomplete.
 const REQUIRED_FIELDS_BY_STATUS = {
   draft: [],
@@ -23,7 +26,10 @@ const REQUIRED_FIELDS_BY_STATUS = {
   published: ['summary', 'sourceName'],
 };
 
-export const titleSchema = createTextSchema({ max: MAX_TITLE_LENGTH });
+// A pasted headline may contain line breaks.
+export const titleSchema = createTextSchema({ max: MAX_TITLE_LENGTH }).overwrite((title) =>
+  title.replace(/\s+/g, ' '),
+);
 export const summarySchema = createTextSchema({
   max: MAX_SUMMARY_LENGTH,
   maxWords: MAX_SUMMARY_WORDS,

@@ -1,5 +1,6 @@
 // Creates, updates and withdraws editorial stories. `input` is a parsed storyRequestSchema.
 import { isDeepStrictEqual } from 'node:util';
+import { CORRECTABLE_FIELDS } from '@sarsarti/rules/schemas/deskStory.js';
 import { recordAudit } from '../audit.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import { claimEditorialImages } from '../media/uploads.js';
@@ -7,9 +8,6 @@ import { runInTransaction } from '../transaction.js';
 import { getEditorialRecord, serializeDeskStory } from './deskStories.js';
 import { handleFirstPublication } from './publication.js';
 import { insertStoryRecord, STORY_IMAGES_INCLUDE, updateStoryRecord } from './storyRecords.js';
-
-// Changing one of these after publication marks the story as corrected.
-const CORRECTABLE_COLUMNS = ['title', 'summary', 'body', 'correctionNote'];
 
 const hasBeenPublished = (story) => ['published', 'withdrawn'].includes(story?.status);
 
@@ -55,7 +53,7 @@ function getAuditAction(story, previous) {
   if (story.status === 'scheduled') return 'story.schedule';
   if (story.status === 'withdrawn') return 'story.withdraw';
   if (previous.status === 'withdrawn') return 'story.restore';
-  const isCorrection = CORRECTABLE_COLUMNS.some((name) => story[name] !== previous[name]);
+  const isCorrection = CORRECTABLE_FIELDS.some((name) => story[name] !== previous[name]);
   return isCorrection ? 'story.correct' : 'story.update';
 }
 
@@ -82,7 +80,7 @@ export function updateStory(services, { actor, id, version, input }) {
 
     const isCorrection =
       hasBeenPublished(previous) &&
-      changedColumns.some((name) => CORRECTABLE_COLUMNS.includes(name));
+      changedColumns.some((name) => CORRECTABLE_FIELDS.includes(name));
     const correctedAt = isCorrection ? services.clock.now() : previous.correctedAt;
     const story = await updateStoryRecord(transaction, id, { ...columns, correctedAt });
     await recordChange(transaction, { actor, story, previous });

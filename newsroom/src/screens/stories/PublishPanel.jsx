@@ -1,0 +1,95 @@
+import { Button, Checkbox, Group, Input, Paper, Stack, Textarea, TextInput } from '@mantine/core';
+import { HOUR_MS, toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
+import { getNowMs } from '../../state/clock.js';
+import { FIELD_LABELS, getFieldProps, hasBeenPublished } from './storyForm.js';
+
+function ScheduleFields({ form }) {
+  const error = form.formState.errors.scheduledAt?.message;
+  const getProps = (name) => ({
+    label: FIELD_LABELS[name],
+    error: Boolean(error),
+    ...form.register(name, { onChange: () => form.clearErrors('scheduledAt') }),
+  });
+  return (
+    <Stack gap={4}>
+      <Group grow gap="xs">
+        <TextInput description="AD, YYYY-MM-DD" {...getProps('scheduledDate')} />
+        <TextInput description="24-hour, HH:MM" {...getProps('scheduledTime')} />
+      </Group>
+      {error && <Input.Error role="alert">{error}</Input.Error>}
+    </Stack>
+  );
+}
+
+function FirstPublicationFields({ form }) {
+  function suggestNextHour() {
+    if (form.getValues('scheduledDate')) return;
+    const instant = getNowMs() + HOUR_MS;
+    form.setValue('scheduledDate', toNepalDate(instant));
+    form.setValue('scheduledTime', `${toNepalTime(instant).slice(0, 2)}:00`);
+  }
+  return (
+    <>
+      <Checkbox
+        description="Alerts readers when the story is published."
+        {...getFieldProps(form, 'isBreaking')}
+      />
+      <Checkbox
+        label={FIELD_LABELS.isScheduled}
+        {...form.register('isScheduled', { onChange: suggestNextHour })}
+      />
+      {form.watch('isScheduled') && <ScheduleFields form={form} />}
+    </>
+  );
+}
+
+/** Returns each button's label by the status that it saves; the last is the main one. */
+function getButtonLabels(story, { isCorrection, isScheduled }) {
+  if (story?.status === 'withdrawn') return { published: 'Publish again' };
+  if (hasBeenPublished(story))
+    return { published: isCorrection ? 'Publish correction' : 'Publish changes' };
+  return {
+    draft: 'Save draft',
+    ...(isScheduled ? { scheduled: 'Schedule' } : { published: 'Publish' }),
+  };
+}
+
+export default function PublishPanel({
+  story,
+  form,
+  isCorrection,
+  isDisabled,
+  pendingStatus,
+  onSubmit,
+}) {
+  const labels = getButtonLabels(story, { isCorrection, isScheduled: form.watch('isScheduled') });
+  return (
+    <Paper p="md">
+      <Stack gap="sm">
+        {hasBeenPublished(story) ? (
+          <Textarea
+            description="Changed text is marked “Corrected”. Tell readers what was wrong."
+            autosize
+            {...getFieldProps(form, 'correctionNote')}
+          />
+        ) : (
+          <FirstPublicationFields form={form} />
+        )}
+        <Group grow gap="xs">
+          {Object.entries(labels).map(([status, label]) => (
+            <Button
+              key={status}
+              size="md"
+              variant={status === 'draft' ? 'light' : 'filled'}
+              disabled={isDisabled}
+              loading={pendingStatus === status}
+              onClick={() => onSubmit(status)}
+            >
+              {label}
+            </Button>
+          ))}
+        </Group>
+      </Stack>
+    </Paper>
+  );
+}
