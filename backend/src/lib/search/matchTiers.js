@@ -1,7 +1,8 @@
 // Turns a reader's text into one tsquery per tier of closeness, from exact to loose.
 import { Prisma } from '@prisma/client';
 import { toPhoneticLexeme, toSkeletonLexeme } from './lexemes.js';
-import { extractWords, listWordForms } from './words.js';
+import { listSegmentations, listSpellings, removePluralEnding } from './queryVariants.js';
+import { extractWords, getStem } from './words.js';
 
 const { sql } = Prisma;
 
@@ -14,19 +15,25 @@ const matchPrefix = (lexeme, minLength) =>
 const matchAny = (operands) => `(${[...new Set(operands)].join(' | ')})`;
 export const matchAll = (operands) => `(${[...new Set(operands)].join(' & ')})`;
 
+const listPhoneticLexemes = (word) => listSpellings(word).map(toPhoneticLexeme);
+
+// A key keeps an "a" only at the end, so that vowel is not part of a longer word's key.
+const matchPhoneticPrefix = (lexeme) =>
+  matchPrefix(lexeme.replace(/a$/, ''), MIN_PHONETIC_PREFIX_LENGTH);
+
 // Each tier lists the operands that it accepts for a word, in addition to those of earlier tiers.
 const TIERS = [
-  (word) => [matchLexeme(listWordForms(word).at(-1))],
-  (word) => [matchPrefix(word, MIN_PREFIX_LENGTH)],
-  (word) => [matchLexeme(toPhoneticLexeme(word))],
-  (word) => [matchPrefix(toPhoneticLexeme(word).replace(/a$/, ''), MIN_PHONETIC_PREFIX_LENGTH)],
-  (word) => [toSkeletonLexeme(word)].filter(Boolean).map(matchLexeme),
+  (word) => [matchLexeme(getStem(word))],
+  (word) => [matchPrefix(word, MIN_PREFIX_LENGTH), matchLexeme(removePluralEnding(word))],
+  (word) => listPhoneticLexemes(word).map(matchLexeme),
+  (word) => listPhoneticLexemes(word).map(matchPhoneticPrefix),
+  (word) => listSpellings(word).map(toSkeletonLexeme).filter(Boolean).map(matchLexeme),
 ];
 
 function buildCumulativeQuery(words, tierIndex) {
   const tiers = TIERS.slice(0, tierIndex + 1);
   const matchWord = (word) => matchAny(tiers.flatMap((listOperands) => listOperands(word)));
-  return matchAll(words.map(matchWord));
+  return matchAny(listSegmentations(words).map((segments) => matchAll(segments.map(matchWord))));
 }
 
 /** Returns tsqueries in rank order. No story matches two, and text without words gives none. */

@@ -17,18 +17,20 @@ const SYLLABLE_PATTERN = new RegExp(
 const PHONETIC_RULES = [
   [/c(?=[eiy])/g, 's'],
   [/c(?!c?h)|q/g, 'k'],
-  [/ksh?y?|ch+|x/g, 'c'],
+  [/(ksh?|k?ch+|x)y?/g, 'c'],
+  [/dhy/g, 'dy'],
+  [/ngh/g, 'nh'],
   [/sh/g, 's'],
   [/ph/g, 'f'],
   [/z/g, 'j'],
   [/[vw]/g, 'b'],
-  [/ee/g, 'i'],
+  [/ee|(?<![aeiou])y$/g, 'i'],
   [/oo/g, 'u'],
   [/ou/g, 'au'],
   [/([a-z])\1+/g, '$1'],
   // Writers disagree on which inherent vowels to spell: durghatana, durghatna.
-  [/(?<=.)a(?=.)/g, ''],
-  [/m(?=[pbf])/g, 'n'],
+  [/(?<=.)a(?=[^iu])/g, ''],
+  [/(?<=.)m(?=[bcdfghjkpst])/g, 'n'],
 ];
 
 const SKELETON_RULES = [

@@ -39,7 +39,7 @@ const normalizeSpelling = (text) =>
 // Writers often omit a final virama or nasal: संसद् and संसद, काठमाडौं and काठमाडौ.
 const trimFinalMarks = (word) => word.replace(/(\u094d|\u0902)+$/, '');
 
-export const POSTPOSITIONS = normalizeSpelling(
+const POSTPOSITIONS = normalizeSpelling(
   'को का की कै ले लाई मा मै बाट बाटै सँग सित देखि सम्म तर्फ तिर द्वारा बीच माथि भित्र पछि अघि बारे सहित हरू',
 ).split(' ');
 
@@ -56,8 +56,10 @@ export function extractWords(text) {
   return (normalizeSpelling(text).match(WORD_PATTERN) ?? []).map(trimFinalMarks);
 }
 
-/** Returns `word` and each form left by removing one more postposition. The last is the stem. */
+/** Returns `word` and each form left by removing one more postposition. */
 export function listWordForms(word) {
   const stem = INFLECTED_WORD_PATTERN.exec(word)?.[1];
   return stem ? [word, ...listWordForms(trimFinalMarks(stem))] : [word];
 }
+
+export const getStem = (word) => listWordForms(word).at(-1);
