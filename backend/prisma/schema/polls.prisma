@@ -3,8 +3,9 @@ model Poll {
   date     DateTime @unique @db.Date
   question String
 
-  options PollOption[]
-  votes   Vote[]
+  options       PollOption[]
+  votes         Vote[]
+  votingDevices VotingDevice[]
 }
 
 model PollOption {
@@ -14,11 +15,15 @@ model PollOption {
   position Int
   label    String
 
+  /// Maintained by a trigger on Vote.
+  voteCount Int @default(0)
+
   votes Vote[]
 
   @@unique([pollId, position])
 }
 
+/// Belongs to either a member (userId) or a guest (deviceId).
 model Vote {
   id        String     @id @default(uuid())
   pollId    String
@@ -31,6 +36,16 @@ model Vote {
   createdAt DateTime   @db.Timestamptz(3)
 
   @@unique([userId, pollId])
-  @@unique([pollId, deviceId])
+  @@unique([deviceId, pollId])
+  @@index([pollId])
   @@index([optionId])
+}
+
+/// A device from which anyone voted in a poll. It outlives the vote's move to an account.
+model VotingDevice {
+  pollId   String
+  poll     Poll   @relation(fields: [pollId], references: [id], onDelete: Cascade)
+  deviceId String
+
+  @@id([pollId, deviceId])
 }
