@@ -23,7 +23,7 @@ const SPELLING_RULES = [
   [/ई/g, 'इ'],
   [/ऊ/g, 'उ'],
   // Candrabindu, anusvara and a half nasal consonant are interchangeable: सङ्घ, संघ.
-  [/ँ|[ङञणनम]्(?=[क-घच-झट-ढत-धप-भशषस])/g, 'ं'],
+  [/ँ|ङ्(?=[क-घ])|[ञणन]्(?=[क-घच-झट-ढत-धशषस])|म्(?=[प-भव])/g, 'ं'],
 ];
 
 export function applyRules(text, rules) {
