@@ -1,0 +1,73 @@
+import { Button, Group, Image, Modal, Paper, Stack, Text, Textarea } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
+import { getRenditionUrl } from '@sarsarti/rules/images.js';
+import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
+import { memeTextSchema } from '@sarsarti/rules/schemas/meme.js';
+import DeleteButton from '../../components/DeleteButton.jsx';
+import { useDeleteMeme, useUpdateMeme } from '../../state/memes.js';
+import { useSchemaForm } from '../../utils/useSchemaForm.js';
+
+function AltTextForm({ meme, onSaved }) {
+  const form = useSchemaForm(memeTextSchema, { defaultValues: { altText: meme.altText } });
+  const update = useUpdateMeme(meme.id);
+  return (
+    <Stack
+      component="form"
+      onSubmit={form.handleSubmit((request) => update.mutate(request, { onSuccess: onSaved }))}
+    >
+      <Textarea
+        label="Description"
+        size="md"
+        rows={5}
+        data-autofocus
+        error={form.formState.errors.altText?.message}
+        {...form.register('altText')}
+      />
+      <Button type="submit" size="md" loading={update.isPending}>
+        Save changes
+      </Button>
+    </Stack>
+  );
+}
+
+export default function MemeCard({ meme }) {
+  const [isEditing, editModal] = useDisclosure();
+  const deletion = useDeleteMeme();
+  return (
+    <Paper component="article" p="sm">
+      <Stack gap="xs" h="100%">
+        <Image
+          src={getRenditionUrl(meme.imageUrl, 'card')}
+          alt=""
+          loading="lazy"
+          fit="contain"
+          h={280}
+          flex="none"
+          radius="md"
+          bg="var(--fill)"
+        />
+        <Text size="xs" c="dimmed">
+          {formatAdDate(toNepalDate(meme.publishedAt), 'en')}, {toNepalTime(meme.publishedAt)}
+        </Text>
+        <Text size="sm" lineClamp={3}>
+          {meme.altText}
+        </Text>
+        <Group gap={4} justify="flex-end" mt="auto">
+          <Button variant="subtle" onClick={editModal.open}>
+            Edit
+          </Button>
+          <DeleteButton
+            question="Delete this meme?"
+            consequence="It leaves the app, and this cannot be undone."
+            isLoading={deletion.isPending}
+            onConfirm={() => deletion.mutate(meme.id)}
+          />
+        </Group>
+      </Stack>
+      <Modal opened={isEditing} onClose={editModal.close} title="Edit meme">
+        <AltTextForm meme={meme} onSaved={editModal.close} />
+      </Modal>
+    </Paper>
+  );
+}

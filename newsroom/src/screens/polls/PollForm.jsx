@@ -1,0 +1,86 @@
+import { Button, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import {
+  MAX_POLL_OPTIONS,
+  MIN_POLL_OPTIONS,
+  pollFormSchema,
+} from '@sarsarti/rules/schemas/poll.js';
+import { getToday } from '../../state/clock.js';
+import { useSchemaForm } from '../../utils/useSchemaForm.js';
+
+const OPTION_PRESETS = [
+  ['Yes', 'No', 'Not sure'],
+  ['हो', 'होइन', 'थाहा छैन'],
+];
+
+function describeDate(date) {
+  if (!date || date > getToday()) return 'Opens at the start of that day, Nepal time.';
+  if (date < getToday()) return 'That day has passed, so nobody can vote.';
+  return 'Today: open until midnight, Nepal time.';
+}
+
+/** The error is an array, indexed by option, when single options are invalid. */
+function getOptionsMessage(error) {
+  if (!Array.isArray(error)) return error?.message;
+  const index = error.findIndex(Boolean);
+  return `Option ${index + 1}: ${error[index].message}`;
+}
+
+/** `mutation` receives the poll request. `defaultValues.options` has one option per line. */
+export default function PollForm({ defaultValues, submitLabel, mutation, onSaved }) {
+  const form = useSchemaForm(pollFormSchema, { defaultValues });
+  const { errors } = form.formState;
+  const submitForm = form.handleSubmit((request) => {
+    if (mutation.isPending) return;
+    mutation.mutate(request, { onSuccess: onSaved, onError: form.showServerErrors });
+  });
+
+  return (
+    <Stack
+      component="form"
+      noValidate
+      onSubmit={submitForm}
+      onKeyDown={getHotkeyHandler([['mod+Enter', submitForm]])}
+    >
+      <TextInput
+        label="Question"
+        size="md"
+        autoFocus
+        data-autofocus
+        error={errors.question?.message}
+        {...form.register('question')}
+      />
+      <Textarea
+        label="Options"
+        description={`One per line, ${MIN_POLL_OPTIONS} to ${MAX_POLL_OPTIONS}.`}
+        size="md"
+        rows={5}
+        error={getOptionsMessage(errors.options)}
+        {...form.register('options')}
+      />
+      <Group gap="xs">
+        {OPTION_PRESETS.map((labels) => (
+          <Button
+            key={labels[0]}
+            variant="light"
+            radius="xl"
+            onClick={() => form.setValue('options', labels.join('\n'), { shouldValidate: true })}
+          >
+            {labels.join(' / ')}
+          </Button>
+        ))}
+      </Group>
+      <TextInput
+        type="date"
+        label="Date"
+        description={describeDate(form.watch('date'))}
+        size="md"
+        error={errors.date?.message}
+        {...form.register('date')}
+      />
+      <Button type="submit" size="md" loading={mutation.isPending}>
+        {submitLabel}
+      </Button>
+    </Stack>
+  );
+}
