@@ -124,16 +124,26 @@ describe('GET /search', () => {
       assert.deepEqual(await searchTitles('export apples'), ['Export']);
       assert.deepEqual(await searchTitles('harvest'), []);
     });
+  });
 
-    it('reaches stories older than the recent window', async () => {
-      await insertTitles(['Harvest']);
+  describe('a story older than the recent window', () => {
+    beforeEach(async () => {
+      await insertTitles(['Cricket']);
       await server.db.$executeRaw`
         INSERT INTO "Story" (id, kind, status, category, language, title, summary, "sourceName",
           "publishedAt", "updatedAt")
         SELECT number::text, kind, status, category, language, 'Newer', summary, "sourceName",
-          "publishedAt" + interval '1 second', "updatedAt"
+          "publishedAt" + interval '1 millisecond', "updatedAt"
         FROM "Story", generate_series(1, ${RECENT_WINDOW_SIZE}::int) number`;
-      assert.deepEqual(await searchTitles('harvest'), ['Harvest']);
+    });
+
+    it('is found', async () => {
+      assert.deepEqual(await searchTitles('cricket'), ['Cricket']);
+    });
+
+    it('ranks above a full page of newer loose matches', async () => {
+      await insertStories(server, 25, { title: 'क्रिकेट' });
+      assert.deepEqual(await searchTitles('cricket'), ['Cricket', ...Array(19).fill('क्रिकेट')]);
     });
   });
 

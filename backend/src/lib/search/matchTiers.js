@@ -1,6 +1,6 @@
 // Turns a reader's text into one tsquery per tier of closeness, from exact to loose.
 import { Prisma } from '@prisma/client';
-import { toPhoneticLexeme, toSkeletonLexeme } from './lexemes.js';
+import { toCategoryLexeme, toPhoneticLexeme, toSkeletonLexeme } from './lexemes.js';
 import { listSegmentations, listSpellings, removePluralEnding } from './queryVariants.js';
 import { extractWords, getStem } from './words.js';
 
@@ -9,11 +9,11 @@ const { sql } = Prisma;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_PHONETIC_PREFIX_LENGTH = 5;
 
-export const matchLexeme = (lexeme) => `'${lexeme}'`;
+const matchLexeme = (lexeme) => `'${lexeme}'`;
 const matchPrefix = (lexeme, minLength) =>
   lexeme.length >= minLength ? `${matchLexeme(lexeme)}:*` : matchLexeme(lexeme);
 const matchAny = (operands) => `(${[...new Set(operands)].join(' | ')})`;
-export const matchAll = (operands) => `(${[...new Set(operands)].join(' & ')})`;
+const matchAll = (operands) => `(${[...new Set(operands)].join(' & ')})`;
 
 const listPhoneticLexemes = (word) => listSpellings(word).map(toPhoneticLexeme);
 
@@ -36,19 +36,31 @@ function buildCumulativeQuery(words, tierIndex) {
   return matchAny(listSegmentations(words).map((segments) => matchAll(segments.map(matchWord))));
 }
 
-/** Returns tsqueries in rank order. No story matches two, and text without words gives none. */
+/** Returns tsqueries in rank order, each wider than the last. Text without words gives none. */
 export function buildTierQueries(text) {
   const words = extractWords(text);
   if (words.length === 0) return [];
-  const queries = [...new Set(TIERS.map((tier, index) => buildCumulativeQuery(words, index)))];
-  return queries.map((query, index) => (index === 0 ? query : `${query} & !${queries[index - 1]}`));
+  return TIERS.map((tier, tierIndex) => buildCumulativeQuery(words, tierIndex));
+}
+
+/** Narrows `tsquery` to a feed category, so that the GIN index applies that filter too. */
+export function restrictToCategory(tsquery, category) {
+  if (!category || category === 'all') return tsquery;
+  return matchAll([tsquery, matchLexeme(toCategoryLexeme(category))]);
 }
 
 export const buildTsqueryFilter = (tsquery) => sql`story."searchVector" @@ ${tsquery}::tsquery`;
 
+/** An SQL expression for the index of the first of `tierQueries` that `story` matches. */
+export function buildTierExpression(tierQueries) {
+  const cases = tierQueries.map(
+    (tsquery, index) => sql`WHEN ${buildTsqueryFilter(tsquery)} THEN ${index}::int`,
+  );
+  return sql`CASE ${Prisma.join(cases, ' ')} END`;
+}
+
 /** An SQL condition on a "Story" row aliased `story`: it matches `text` in any tier. */
 export function buildMatchFilter(text) {
-  const words = extractWords(text);
-  if (words.length === 0) return sql`FALSE`;
-  return buildTsqueryFilter(buildCumulativeQuery(words, TIERS.length - 1));
+  const widestQuery = buildTierQueries(text).at(-1);
+  return widestQuery ? buildTsqueryFilter(widestQuery) : sql`FALSE`;
 }

@@ -2,6 +2,8 @@
 import { extractWords, getStem, isDevanagari } from './words.js';
 
 const MAX_COMPOUND_QUERY_WORDS = 3;
+// Shorter Devanagari words that sound alike are different words, not misspellings: काम, कम.
+const MIN_MISSPELLED_STEM_LENGTH = 4;
 
 // Spellings that no rule derives.
 const CONVENTIONAL_SPELLINGS = new Map([
@@ -24,7 +26,10 @@ export const removePluralEnding = (word) => word.replace(/(?<=[a-z]{3}[^s])s$/, 
 
 /** Returns the spellings whose sound the reader may mean by `word`. */
 export function listSpellings(word) {
-  if (isDevanagari(word)) return [getStem(word)];
+  if (isDevanagari(word)) {
+    const stem = getStem(word);
+    return stem.length >= MIN_MISSPELLED_STEM_LENGTH ? [stem] : [];
+  }
   return [
     word,
     // A "v" stands for व in chunav and for भ in savamukh.

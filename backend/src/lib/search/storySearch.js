@@ -1,5 +1,6 @@
-// Lists matching stories tier by tier, newest first within a tier. A cursor is the index of a tier
-// followed by a keyset cursor, so new stories cannot shift a page.
+// Lists matching stories tier by tier, newest first within a tier. A tier with many matches is read
+// from the newest stories, because the GIN index returns matches unordered and all at once. The
+// tiers with few matches are read from that index.
 import { Prisma } from '@prisma/client';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../pagination.js';
 import { buildCategoryFilter, buildCursorFilter } from '../stories/feed.js';
@@ -8,78 +9,93 @@ import {
   findVisibleStoriesByIds,
   NEWEST_FIRST,
 } from '../stories/visibleStories.js';
-import { toCategoryLexeme } from './lexemes.js';
-import { buildTierQueries, buildTsqueryFilter, matchAll, matchLexeme } from './matchTiers.js';
+import {
+  buildTierExpression,
+  buildTierQueries,
+  buildTsqueryFilter,
+  restrictToCategory,
+} from './matchTiers.js';
+
+const { sql, raw } = Prisma;
 
 export const RECENT_WINDOW_SIZE = 5000;
+const MATCH_LIMIT = PAGE_SIZE + 1;
 
-// A literal, because a generic plan assumes that a parameterized LIMIT keeps a tenth of the table.
-const RECENT_WINDOW_LIMIT = Prisma.raw(`LIMIT ${RECENT_WINDOW_SIZE}`);
-
-/** Scans the newest stories in order, which fills a page quickly for a common word. */
-function findRecentMatches({ db }, { viewer, tsquery, category, cursor, limit }) {
-  return db.$queryRaw`
-    SELECT story.id, story."publishedAt" FROM (
-      SELECT * FROM "Story" story
-      WHERE story.status = 'published' AND ${buildCategoryFilter(category)}
-        AND ${buildCursorFilter(cursor)}
-      ORDER BY ${NEWEST_FIRST} ${RECENT_WINDOW_LIMIT}
-    ) story
-    WHERE ${buildTsqueryFilter(tsquery)} AND ${buildVisibilityFilter(viewer)}
-    ORDER BY ${NEWEST_FIRST} LIMIT ${limit}`;
+// The size is a literal, because a generic plan assumes that LIMIT $1 keeps a tenth of the table.
+function buildRecentWindow(category, keysetCursor) {
+  return sql`
+    SELECT * FROM "Story" story
+    WHERE story.status = 'published' AND ${buildCategoryFilter(category)}
+      AND ${buildCursorFilter(keysetCursor)}
+    ORDER BY ${NEWEST_FIRST} LIMIT ${raw(String(RECENT_WINDOW_SIZE))}`;
 }
 
-/**
- * Reads every match from the GIN index, which is quick for a rare word. MATERIALIZED keeps the
- * planner from scanning the whole table in date order instead.
- */
-function findIndexedMatches({ db }, { viewer, tsquery, category, cursor, limit }) {
-  const categoryOperands = category === 'all' ? [] : [matchLexeme(toCategoryLexeme(category))];
+function findRecentMatchesInStartTier({ db }, { viewer, tierQueries, category, start }) {
+  return db.$queryRaw`
+    SELECT story.id, story."publishedAt", ${start.tierIndex}::int AS "tierIndex"
+    FROM (${buildRecentWindow(category, start.keysetCursor)}) story
+    WHERE ${buildTierExpression(tierQueries.slice(0, start.tierIndex + 1))} = ${start.tierIndex}
+      AND ${buildVisibilityFilter(viewer)}
+    ORDER BY ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
+}
+
+function findRecentMatchesInLaterTiers({ db }, { viewer, tierQueries, category, start }, limit) {
+  const tierExpression = buildTierExpression(tierQueries);
+  return db.$queryRaw`
+    SELECT story.id, story."publishedAt", ${tierExpression} AS "tierIndex"
+    FROM (${buildRecentWindow(category, null)}) story
+    WHERE ${buildTsqueryFilter(tierQueries.at(-1))} AND ${tierExpression} > ${start.tierIndex}
+      AND ${buildVisibilityFilter(viewer)}
+    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${limit}`;
+}
+
+// MATERIALIZED keeps the planner from scanning the whole table in date order instead of the index.
+function findIndexedMatches({ db }, { viewer, tierQueries, category, start }) {
   return db.$queryRaw`
     WITH match AS MATERIALIZED (
-      SELECT id, status, "authorId", "publishedAt" FROM "Story" story
-      WHERE ${buildTsqueryFilter(matchAll([tsquery, ...categoryOperands]))}
+      SELECT id, status, "authorId", "publishedAt", ${buildTierExpression(tierQueries)} AS "tierIndex"
+      FROM "Story" story
+      WHERE ${buildTsqueryFilter(restrictToCategory(tierQueries.at(-1), category))}
     )
-    SELECT story.id, story."publishedAt" FROM match story
-    WHERE ${buildCursorFilter(cursor)} AND ${buildVisibilityFilter(viewer)}
-    ORDER BY ${NEWEST_FIRST} LIMIT ${limit}`;
+    SELECT story.id, story."publishedAt", "tierIndex" FROM match story
+    WHERE ${buildVisibilityFilter(viewer)} AND ("tierIndex" > ${start.tierIndex}
+      OR ("tierIndex" = ${start.tierIndex} AND ${buildCursorFilter(start.keysetCursor)}))
+    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
 }
 
-async function findTierMatches(services, criteria) {
-  const recentMatches = await findRecentMatches(services, criteria);
-  const isPageFull = recentMatches.length === criteria.limit;
-  return isPageFull ? recentMatches : findIndexedMatches(services, criteria);
+/** Returns the matches after `criteria.start` in rank order; more than a page, if there are more. */
+async function findMatches(services, criteria) {
+  const startMatches = await findRecentMatchesInStartTier(services, criteria);
+  const missingCount = MATCH_LIMIT - startMatches.length;
+  if (missingCount === 0) return startMatches;
+
+  const laterMatches = await findRecentMatchesInLaterTiers(services, criteria, missingCount);
+  if (laterMatches.length < missingCount) return findIndexedMatches(services, criteria);
+
+  // The page is full, but older stories in closer tiers rank above its last tier.
+  const lastTierIndex = laterMatches.at(-1).tierIndex;
+  const tierQueries = criteria.tierQueries.slice(0, lastTierIndex);
+  return [
+    ...(await findIndexedMatches(services, { ...criteria, tierQueries })),
+    ...laterMatches.filter((match) => match.tierIndex === lastTierIndex),
+  ];
 }
 
+/** A search cursor is a tier index and a keyset cursor, so new stories cannot shift a page. */
 function decodeSearchCursor(cursor) {
-  if (!cursor) return { tierIndex: 0, tierCursor: null };
-  const [, tierIndex, tierCursor = ''] = /^(\d)_(.+)$/.exec(cursor) ?? [];
-  // Throws for a malformed cursor, even if no tier is searched.
-  decodeCursor(tierCursor);
-  return { tierIndex: Number(tierIndex), tierCursor };
-}
-
-/** Returns up to PAGE_SIZE + 1 matches, each as `{ id, publishedAt, tierIndex }`. */
-async function findMatches(services, { viewer, text, category, cursor }) {
-  const start = decodeSearchCursor(cursor);
-  const matches = [];
-  for (const [tierIndex, tsquery] of buildTierQueries(text).entries()) {
-    if (tierIndex < start.tierIndex) continue;
-    const rows = await findTierMatches(services, {
-      viewer,
-      tsquery,
-      category: category ?? 'all',
-      cursor: tierIndex === start.tierIndex ? start.tierCursor : null,
-      limit: PAGE_SIZE + 1 - matches.length,
-    });
-    matches.push(...rows.map((row) => ({ ...row, tierIndex })));
-    if (matches.length > PAGE_SIZE) break;
-  }
-  return matches;
+  if (!cursor) return { tierIndex: 0, keysetCursor: null };
+  const [, tierIndex, keysetCursor = ''] = /^(\d)_(.+)$/.exec(cursor) ?? [];
+  // Throws for a malformed cursor.
+  decodeCursor(keysetCursor);
+  return { tierIndex: Number(tierIndex), keysetCursor };
 }
 
 export async function searchStories(services, { viewer, text, category, cursor }) {
-  const matches = await findMatches(services, { viewer, text, category, cursor });
+  const start = decodeSearchCursor(cursor);
+  const tierQueries = buildTierQueries(text);
+  if (tierQueries.length === 0) return { items: [], nextCursor: null };
+
+  const matches = await findMatches(services, { viewer, tierQueries, category, start });
   const { items, nextCursor } = buildPage(matches, 'publishedAt', (match) => match);
   const ids = items.map((match) => match.id);
   return {
