@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { ActivityIndicator, FlatList, RefreshControl } from 'react-native';
+import { useLocale } from '../i18n/useLocale.js';
+import { createStyleHook, useAppTheme } from '../theme/theme.js';
+import ActionButton from './ActionButton.jsx';
+
+function NextPageStatus({ query }) {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const { t } = useLocale();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        color={colors.accent}
+        aria-label={t('common.loading')}
+        style={styles.footer}
+      />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <ActionButton
+      variant="secondary"
+      label={t('common.retry')}
+      onPress={query.fetchNextPage}
+      style={styles.footer}
+    />
+  );
+}
+
+/** A FlatList over an infinite `query`. It loads the next page near the end and refreshes on a pull. */
+export default function PagedList({
+  query,
+  onRefresh = query.refetch,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      onEndReached={loadNextPage}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          colors={[colors.accent]}
+          tintColor={colors.accent}
+          progressBackgroundColor={colors.card}
+        />
+      }
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ gutter }) => ({
+  content: { flexGrow: 1 },
+  footer: { margin: gutter },
+}));

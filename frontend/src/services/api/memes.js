@@ -1,0 +1,3 @@
+import { sendRequest } from '../httpClient.js';
+
+export const fetchMemes = (cursor) => sendRequest('GET', '/memes', { query: { cursor } });
