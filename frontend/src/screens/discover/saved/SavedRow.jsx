@@ -49,12 +49,12 @@ function MissingStory({ title, message }) {
   );
 }
 
-function RowContent({ story, error, isSynced }) {
+function RowContent({ story, error, isSynced, isSwiping }) {
   const styles = useStyles();
   const { t } = useLocale();
   if (story) {
     return (
-      <StoryListItem story={story} style={styles.story}>
+      <StoryListItem story={story} disabled={isSwiping} style={styles.story}>
         <SyncMark isSynced={isSynced} />
       </StoryListItem>
     );
@@ -84,16 +84,19 @@ export default memo(function SavedRow({ storyId, savedAt, isSynced }) {
 
   return (
     <SwipeToRemove onRemove={removeWithUndo}>
-      <View testID="saved-row" style={styles.row}>
-        <RowContent story={story} error={error} isSynced={isSynced} />
-        <IconAction
-          icon="bookmark-remove-outline"
-          color="muted"
-          label={story ? t('saved.removeLabel', { title: story.title }) : t('saved.remove')}
-          hasHaptics
-          onPress={removeWithUndo}
-        />
-      </View>
+      {(isSwiping) => (
+        <View testID="saved-row" style={styles.row}>
+          <RowContent story={story} error={error} isSynced={isSynced} isSwiping={isSwiping} />
+          <IconAction
+            icon="bookmark-remove-outline"
+            color="muted"
+            label={story ? t('saved.removeLabel', { title: story.title }) : t('saved.remove')}
+            disabled={isSwiping}
+            hasHaptics
+            onPress={removeWithUndo}
+          />
+        </View>
+      )}
     </SwipeToRemove>
   );
 });

@@ -11,7 +11,7 @@ import StatusMessage from '../../../components/StatusMessage.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { refreshBookmarks, useBookmarks } from '../../../state/bookmarks.js';
-import { requireMember, useMember } from '../../../state/session.js';
+import { openSignIn, useMember } from '../../../state/session.js';
 import { showErrorToast } from '../../../state/toasts.js';
 import { createStyleHook } from '../../../theme/theme.js';
 import Screen from '../../shared/Screen.jsx';
@@ -25,7 +25,7 @@ function ListHeader({ bookmarkCount }) {
   const member = useMember();
   if (!member) {
     return (
-      <Panel onPress={() => requireMember(() => {})} style={[styles.header, styles.signIn]}>
+      <Panel onPress={() => openSignIn()} style={[styles.header, styles.signIn]}>
         <IconBadge icon="cloud-sync-outline" />
         <Typography variant="label" style={styles.signInLabel}>
           {t('saved.signInPrompt')}

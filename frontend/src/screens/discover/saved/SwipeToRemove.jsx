@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import Icon from '../../../components/Icon.jsx';
@@ -21,8 +22,12 @@ function RemovalBackdrop({ flexDirection }) {
   );
 }
 
-/** Calls `onRemove` once `children` have been swiped off either side of the screen. */
+/**
+ * Calls `onRemove` once the row is swiped off either side of the screen. `children(isSwiping)`
+ * renders the row, which must not treat the end of a swipe as a press.
+ */
 export default function SwipeToRemove({ onRemove, children }) {
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       leftThreshold={REMOVAL_DISTANCE}
@@ -30,9 +35,11 @@ export default function SwipeToRemove({ onRemove, children }) {
       renderLeftActions={() => <RemovalBackdrop flexDirection="row" />}
       renderRightActions={() => <RemovalBackdrop flexDirection="row-reverse" />}
       useNativeAnimations={USE_NATIVE_DRIVER}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onRemove}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
