@@ -62,7 +62,7 @@ describe('parseFeedDrafts', () => {
     assert.equal(parseItem('<title><![CDATA[Ilam&#039;s tea]]></title>').title, "Ilam's tea");
   });
 
-  it('keeps a zero-width joiner only where it shapes Devanagari', () => {
+  it('keeps a zero-width joiner only inside a word', () => {
     assert.equal(parseItem('<title>\u200cपूरा गर्\u200dयो</title>').title, 'पूरा गर्\u200dयो');
   });
 
@@ -121,6 +121,10 @@ describe('parseFeedDrafts', () => {
   it('reports text in an undeclared encoding', () => {
     const { problems } = parseFeedDrafts(Buffer.from(wrapItem('<title>Café</title>'), 'latin1'));
     assert.match(problems[0].message, /Save the file as UTF-8/);
+  });
+
+  it('says that an empty file is empty', () => {
+    assert.throws(() => parseText(' \n'), { message: 'The feed is empty.' });
   });
 
   it('does not expand declared entities', () => {

@@ -13,6 +13,7 @@ function parseDocument(buffer, contentType) {
     defaultEncoding: 'utf-8',
     transportLayerEncodingLabel: contentType?.match(/charset="?([\w-]+)/i)?.[1],
   });
+  if (!text.trim()) throw new SourceError('The feed is empty.');
   try {
     return parseFeed(text.replace(ITEM_IMAGE_ELEMENT, IMAGE_ENCLOSURE));
   } catch (error) {

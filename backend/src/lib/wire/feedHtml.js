@@ -8,9 +8,8 @@ const MIN_IMAGE_EDGE = 100;
 
 const SKIPPED_ELEMENTS = 'h1 h2 h3 h4 h5 h6 hr figcaption script style iframe'.split(' ');
 const UNDECORATED_BLOCKS = 'blockquote ul ol li td'.split(' ');
-// A zero-width joiner or non-joiner is kept after a virama, where it changes the shaping.
-const INVISIBLE_CHARACTERS =
-  /(?!\s)[\p{Cc}\p{Cs}]|[\u00ad\u200b\ufeff]|(?<!\u094d)\p{Join_Control}/gu;
+// A zero-width joiner or non-joiner is kept inside a word, where it changes the shaping.
+const INVISIBLE_CHARACTERS = /(?!\s)[\p{Cc}\p{Cs}]|[\u00ad\u200b\ufeff]|(?<!\S)\p{Join_Control}/gu;
 
 const convertHtml = compile({
   wordwrap: false,

@@ -1,6 +1,6 @@
 import { Badge, Button, Flex, Group, Modal, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiCheckAll, mdiTrayArrowUp } from '@mdi/js';
+import { mdiCheckAll, mdiTrayArrowUp, mdiUndoVariant } from '@mdi/js';
 import DeskPage from '../../components/DeskPage.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
@@ -85,9 +85,12 @@ export default function WireScreen() {
         {lastDecision ? (
           <LastDecision decision={lastDecision} onUndo={triage.undoDecision} />
         ) : (
-          <Text size="sm" c="secondary" truncate>
-            You can undo your last decision here.
-          </Text>
+          <>
+            <Icon path={mdiUndoVariant} />
+            <Text size="sm" c="secondary" truncate>
+              You can undo your last decision here.
+            </Text>
+          </>
         )}
       </Group>
       {selectedItem ? (
