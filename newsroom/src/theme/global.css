@@ -16,3 +16,8 @@
   font-display: swap;
   src: url('../../../frontend/assets/fonts/Mukta-Bold.ttf');
 }
+
+/* A field that receives focus scrolls clear of the fixed header, with its label. */
+html {
+  scroll-padding-top: 96px;
+}
