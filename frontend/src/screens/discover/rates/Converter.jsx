@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { parseDecimal } from '@sarsarti/rules/money.js';
+import { formatMoney, formatNumber, localizeDigits } from '@sarsarti/rules/numbers.js';
+import { convertFromRupees, convertToRupees } from '@sarsarti/rules/rates/prices.js';
+import IconAction from '../../../components/IconAction.jsx';
+import Typography from '../../../components/Typography.jsx';
+import { useLocale } from '../../../i18n/useLocale.js';
+import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
+
+const MAX_AMOUNT_LENGTH = 12;
+
+/** Converts an amount of `unitLabel` to rupees or, in the `fromRupees` direction, the reverse. */
+export default function Converter({ quote, unitLabel, initialAmounts, direction, onDirectionChange }) {
+  const styles = useStyles();
+  const { colors, name: themeName } = useAppTheme();
+  const { t, language } = useLocale();
+  const [textByDirection, setTextByDirection] = useState({});
+  const [isFocused, setIsFocused] = useState(false);
+
+  const isToRupees = direction === 'toRupees';
+  const inputUnit = isToRupees ? unitLabel : t('rates.rupees');
+  const text = textByDirection[direction] ?? localizeDigits(initialAmounts[direction], language);
+  const amount = parseDecimal(text.trim() || '0');
+
+  function formatResult() {
+    if (isToRupees) return formatMoney(convertToRupees(amount, quote), language);
+    const quantity = convertFromRupees(amount, quote);
+    return `${formatNumber(quantity.round(quantity.lt(1) ? 4 : 2), language)} ${unitLabel}`;
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.field, isFocused && styles.focused, !amount && styles.invalid]}>
+        <TextInput
+          aria-label={t('rates.amount', { unit: inputUnit })}
+          value={text}
+          inputMode="decimal"
+          enterKeyHint="done"
+          maxLength={MAX_AMOUNT_LENGTH}
+          selectTextOnFocus
+          cursorColor={colors.accent}
+          keyboardAppearance={themeName}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onChangeText={(newText) => setTextByDirection({ ...textByDirection, [direction]: newText })}
+          style={styles.input}
+        />
+        <Typography variant="captionStrong" color="muted" aria-hidden>
+          {inputUnit}
+        </Typography>
+      </View>
+      <IconAction
+        icon="swap-horizontal"
+        color="secondary"
+        label={t('rates.swap')}
+        hasHaptics
+        onPress={() => onDirectionChange(isToRupees ? 'fromRupees' : 'toRupees')}
+      />
+      {amount ? (
+        <Typography role="status" aria-live="polite" variant="headline" align="right" style={styles.result}>
+          {formatResult()}
+        </Typography>
+      ) : (
+        <Typography role="alert" aria-live="polite" variant="caption" color="red">
+          {t('rates.invalidAmount')}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radii, typography, touchSize }) => ({
+  // A result that does not fit beside the field wraps under it.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },
+  field: {
+    flexGrow: 1,
+    flexBasis: 120,
+    paddingRight: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.small,
+    borderWidth: 2,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.red },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchSize,
+    paddingLeft: 10,
+    paddingVertical: 0,
+    color: colors.text,
+    fontFamily: typography.subtitle.fontFamily,
+    fontSize: typography.subtitle.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  result: { flexGrow: 1, minWidth: 124 },
+}));
