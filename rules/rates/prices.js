@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import { DAY_MS } from '../nepalTime.js';
 import { formatNumber } from '../numbers.js';
-import { KIND_RULES } from './catalog.js';
+import { findRateItem, KIND_RULES } from './catalog.js';
 
 export const PRICE_FIELDS = ['buy', 'sell', 'price'];
 export const NO_PRICES = { buy: null, sell: null, price: null };
@@ -21,6 +21,16 @@ export function haveSamePrices(first, second) {
 
 export function isRateStale({ checkedAt }, nowMs) {
   return nowMs - new Date(checkedAt).getTime() > DAY_MS;
+}
+
+export function findLastCheckedRate(rates) {
+  return rates.reduce((newest, rate) => (rate.checkedAt > newest.checkedAt ? rate : newest));
+}
+
+/** An exchange rate always shows paisa, so that its column lines up. */
+export function formatPrice(price, kind, language) {
+  const hasPaisa = kind === 'forex' || !new Big(price).mod(1).eq(0);
+  return formatNumber(price, language, hasPaisa ? 2 : 0);
 }
 
 export function computeChange(prices, previousPrices = NO_PRICES) {
@@ -58,7 +68,7 @@ function findJump(field, price, previousPrice) {
 
 /** Returns why an editor should look at `reading`, as `{ type, field, message }`, or null. */
 export function findAnomaly(reading, previousPrices = NO_PRICES) {
-  const { priceFields } = KIND_RULES[reading.kind];
+  const { priceFields } = KIND_RULES[findRateItem(reading.code).kind];
   const emptyField = priceFields.find((field) => new Big(reading[field] ?? 0).eq(0));
   if (emptyField) {
     return { type: 'no_price', field: emptyField, message: 'The price is zero or missing.' };
@@ -72,4 +82,15 @@ export function findAnomaly(reading, previousPrices = NO_PRICES) {
     return { type: 'buy_above_sell', field: 'buy', message };
   }
   return null;
+}
+
+/** Like findAnomaly, for an editor's entry: a blank or unchanged price is not questioned. */
+export function findEntryAnomaly(entry, previousPrices = NO_PRICES) {
+  if (getHeadlinePrice(entry) === null || haveSamePrices(entry, previousPrices)) return null;
+  return findAnomaly(entry, previousPrices);
+}
+
+/** Drops the entries left blank. For an optional item, a blank means "not published" and stays. */
+export function removeBlankEntries(entries) {
+  return entries.filter((entry) => getHeadlinePrice(entry) || findRateItem(entry.code).isOptional);
 }

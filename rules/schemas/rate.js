@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { parseMoney } from '../money.js';
 import { findRateItem, KIND_RULES, RATE_ITEMS, RATE_KINDS } from '../rates/catalog.js';
-import { PRICE_FIELDS } from '../rates/prices.js';
+import { getHeadlinePrice, PRICE_FIELDS, removeBlankEntries } from '../rates/prices.js';
 import { allowBlank, createListSchema, dateSchema, idSchema } from './common.js';
 import { withMessages } from './messages.js';
 
 const ZERO = '0.00';
 
-const kindSchema = z.enum(RATE_KINDS);
+export const rateKindSchema = z.enum(RATE_KINDS);
 const decimalSchema = z.string().regex(/^-?\d+\.\d\d$/);
 const pricesSchema = z.object({
   buy: decimalSchema.nullable(),
@@ -36,6 +36,8 @@ function findPriceProblem(item, field, amount) {
 }
 
 function checkPrices(entry, context) {
+  // The desk and the template list every item, and an editor may fill in only some.
+  if (PRICE_FIELDS.every((field) => entry[field] === null)) return entry;
   for (const field of PRICE_FIELDS) {
     const problem = findPriceProblem(findRateItem(entry.code), field, entry[field]);
     if (problem) addIssue(context, problem, [field]);
@@ -57,21 +59,25 @@ export function createRateEntrySchema(extraShape) {
     .transform(checkPrices);
 }
 
-export const rateQuerySchema = z.object({ kind: kindSchema });
+const deskEntriesSchema = z
+  .array(createRateEntrySchema())
+  .max(RATE_ITEMS.length)
+  .transform((entries, context) => {
+    if (new Set(entries.map((entry) => entry.code)).size < entries.length) {
+      return addIssue(context, 'List each code once.');
+    }
+    if (!entries.some(getHeadlinePrice)) return addIssue(context, 'Enter at least one price.');
+    return removeBlankEntries(entries);
+  });
+
+export const rateQuerySchema = z.object({ kind: rateKindSchema });
 
 /** A missing `date` means today. */
-export const rateDaySchema = z.object({ kind: kindSchema, date: allowBlank(dateSchema) });
+export const rateDaySchema = z.object({ kind: rateKindSchema, date: allowBlank(dateSchema) });
 
 export const ratePublicationSchema = z.object({
   date: allowBlank(dateSchema),
-  rates: z
-    .array(createRateEntrySchema())
-    .min(1)
-    .max(RATE_ITEMS.length)
-    .refine(
-      (rates) => new Set(rates.map((rate) => rate.code)).size === rates.length,
-      withMessages({ en: 'List each code once.' }),
-    ),
+  rates: deskEntriesSchema,
   allowAnomalies: z.boolean().default(false),
 });
 
@@ -84,7 +90,7 @@ export const rateImportQuerySchema = z.object({
 export const heldReadingDecisionSchema = z.object({ decision: z.enum(['accept', 'dismiss']) });
 
 export const rateSchema = pricesSchema.extend({
-  kind: kindSchema,
+  kind: rateKindSchema,
   code: z.string(),
   label: z.string(),
   nepaliLabel: z.string(),
@@ -102,7 +108,7 @@ export const rateListSchema = createListSchema(rateSchema).extend({
 export const rateHistorySchema = createListSchema(datedPricesSchema);
 
 export const rateStatusSchema = z.object({
-  kind: kindSchema,
+  kind: rateKindSchema,
   isConfirmed: z.boolean(),
   heldCount: z.int(),
 });
@@ -123,7 +129,7 @@ export const rateDeskSchema = rateListSchema.extend({
 export const importedRateSchema = datedPricesSchema.extend({
   row: z.int().nullable(),
   effectiveAt: z.iso.datetime().nullable(),
-  kind: kindSchema,
+  kind: rateKindSchema,
   label: z.string(),
   unit: z.string(),
   outcome: z.enum(['published', 'unchanged', 'held', 'skipped']),

@@ -6,6 +6,7 @@ import { fromNepalTime, toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { KIND_RULES } from '@sarsarti/rules/rates/catalog.js';
 import {
   findAnomaly,
+  findEntryAnomaly,
   getHeadlinePrice,
   haveSamePrices,
   pickPrices,
@@ -86,14 +87,13 @@ export function planSourceReadings(storedRates, readings, settledFingerprints = 
 }
 
 function decideEditorReading(reading, { rateInForce, sameDayRate, now }) {
-  const hasPrice = getHeadlinePrice(reading) !== null;
-  if (!hasPrice && !sameDayRate) return { outcome: 'unchanged' };
+  if (getHeadlinePrice(reading) === null && !sameDayRate) return { outcome: 'unchanged' };
 
   // A price entered for another day is only as fresh as that day.
   const checkedAt = reading.date === toNepalDate(now) ? now : fromNepalTime(reading.date);
   const times = { effectiveAt: checkedAt, checkedAt };
   if (!rateInForce || !haveSamePrices(reading, rateInForce)) {
-    const anomaly = hasPrice ? findAnomaly(reading, rateInForce) : null;
+    const anomaly = findEntryAnomaly(reading, rateInForce);
     const rate = buildRate(reading, { origin: 'editor', ...times });
     return { outcome: 'published', rate, anomaly, message: anomaly?.message };
   }

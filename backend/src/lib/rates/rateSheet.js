@@ -1,9 +1,10 @@
 // Reads rates from a CSV file or pasted cells: one row per item and date.
 import { z } from 'zod';
-import { findRateItem } from '@sarsarti/rules/rates/catalog.js';
+import { findRateItem, KIND_RULES } from '@sarsarti/rules/rates/catalog.js';
+import { getHeadlinePrice, removeBlankEntries } from '@sarsarti/rules/rates/prices.js';
 import { withMessages } from '@sarsarti/rules/schemas/messages.js';
 import { createRateEntrySchema } from '@sarsarti/rules/schemas/rate.js';
-import { removeDuplicates } from '../imports/problems.js';
+import { createProblem, removeDuplicates } from '../imports/problems.js';
 import { parseSpreadsheet } from '../imports/spreadsheet.js';
 import { findItemByName, isUnitOfItem } from './itemNames.js';
 import { TOO_FAR_AHEAD_MESSAGE } from './readings.js';
@@ -32,7 +33,8 @@ const COLUMNS = [
   { name: 'price', aliases: ['rate', 'price Rs', 'price NPR', 'मूल्य', 'दर', 'भाउ'] },
 ];
 
-function findRowProblem({ date, bsDate, code, item: name, unit }, item) {
+function findRowProblem(values, item) {
+  const { date, bsDate, code, item: name, unit } = values;
   const nameColumn = code ? 'code' : 'item';
   if (!code && !name) return [nameColumn, 'Name the currency, metal or fuel.'];
   if (!item) {
@@ -41,6 +43,8 @@ function findRowProblem({ date, bsDate, code, item: name, unit }, item) {
       'This is not a known currency, metal or fuel. Use a name from the template.',
     ];
   }
+  const absentColumn = KIND_RULES[item.kind].priceFields.find((field) => !(field in values));
+  if (absentColumn) return [absentColumn, `This column is missing, and ${item.label} needs it.`];
   if (unit && !isUnitOfItem(unit, item)) {
     return ['unit', `Give the price of ${item.label} per ${item.unit}.`];
   }
@@ -72,6 +76,10 @@ function createRowSchema({ defaultDate, lastAllowedDate }) {
 /** Returns `{ items, problems }`, where each item is a reading plus its `row` number. */
 export function parseRateSheet(buffer, { corrections, ...dateOptions }) {
   const rowSchema = createRowSchema(dateOptions);
-  const result = parseSpreadsheet(buffer, { columns: COLUMNS, rowSchema, corrections });
+  const { items, problems } = parseSpreadsheet(buffer, { columns: COLUMNS, rowSchema, corrections });
+  if (problems.length === 0 && !items.some(getHeadlinePrice)) {
+    problems.push(createProblem({ message: 'No row has a price.' }));
+  }
+  const result = { items: removeBlankEntries(items), problems };
   return removeDuplicates(result, ({ code, date }) => `${code} ${date}`);
 }

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
-import { getHeadlinePrice, isRateStale } from '@sarsarti/rules/rates/prices.js';
+import { findLastCheckedRate, getHeadlinePrice, isRateStale } from '@sarsarti/rules/rates/prices.js';
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import Typography from '../../../components/Typography.jsx';
@@ -9,7 +9,7 @@ import { usePinnedCodes } from '../../../state/rates.js';
 import { createStyleHook } from '../../../theme/theme.js';
 import RateCaption from './RateCaption.jsx';
 import RateMark from './RateMark.jsx';
-import { describeChange, findLastCheckedRate, RATE_VIEWS } from './rateViews.js';
+import { describeChange, RATE_VIEWS } from './rateViews.js';
 import { useRateFormats } from './useRateFormats.js';
 
 const COLUMN_WIDTH = 62;

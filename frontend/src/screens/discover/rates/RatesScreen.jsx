@@ -1,7 +1,7 @@
 // Forex, Gold & Silver and Fuel: one screen, configured by rateViews.js.
 import { useRef, useState } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
-import { isRateStale } from '@sarsarti/rules/rates/prices.js';
+import { findLastCheckedRate, isRateStale } from '@sarsarti/rules/rates/prices.js';
 import IconAction from '../../../components/IconAction.jsx';
 import Notice from '../../../components/Notice.jsx';
 import QueryContent from '../../../components/QueryContent.jsx';
@@ -15,7 +15,7 @@ import { isMotionReduced } from '../../../utils/motion.js';
 import Screen from '../../shared/Screen.jsx';
 import RateCard from './RateCard.jsx';
 import RateTable from './RateTable.jsx';
-import { findLastCheckedRate, RATE_VIEWS, sortPinnedFirst } from './rateViews.js';
+import { RATE_VIEWS, sortPinnedFirst } from './rateViews.js';
 import { useRateFormats } from './useRateFormats.js';
 
 const SKELETON_HEIGHTS = [208, 48, 48, 48];

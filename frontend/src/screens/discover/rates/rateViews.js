@@ -75,10 +75,6 @@ export function sortPinnedFirst(rates, pinnedCodes) {
   ];
 }
 
-export function findLastCheckedRate(rates) {
-  return rates.reduce((newest, rate) => (rate.checkedAt > newest.checkedAt ? rate : newest));
-}
-
 /** Returns `{ icon, amount, label }` for a rate's change, or null if it has no earlier price. */
 export function describeChange({ kind, change }, { t, formatPrice }) {
   if (change === null) return null;

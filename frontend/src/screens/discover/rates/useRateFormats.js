@@ -1,7 +1,8 @@
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { BS_MONTH_NAMES, formatAdDate, formatBsDate } from '@sarsarti/rules/dateFormats.js';
 import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
-import { formatNumber, localizeDigits } from '@sarsarti/rules/numbers.js';
+import { localizeDigits } from '@sarsarti/rules/numbers.js';
+import { formatPrice } from '@sarsarti/rules/rates/prices.js';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsCorrections } from '../../../state/calendar.js';
 import { useToday } from '../../../state/clock.js';
@@ -27,9 +28,7 @@ export function useRateFormats() {
     formatLongDate: (instant) =>
       `${formatAdDate(toNepalDate(instant), language)} (${formatShortDate(instant)})`,
     formatTime: (instant) => localizeDigits(toNepalTime(instant), language),
-    /** Exchange rates always show paisa, so that their columns line up. */
-    formatPrice: (price, kind) =>
-      formatNumber(price, language, kind !== 'forex' && Number.isInteger(Number(price)) ? 0 : 2),
+    formatPrice: (price, kind) => formatPrice(price, kind, language),
     getName: (rate) => (language === 'ne' ? rate.nepaliLabel : rate.label),
     isToday: (instant) => toNepalDate(instant) === today,
   };
