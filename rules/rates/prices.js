@@ -89,8 +89,3 @@ export function findEntryAnomaly(entry, previousPrices = NO_PRICES) {
   if (getHeadlinePrice(entry) === null || haveSamePrices(entry, previousPrices)) return null;
   return findAnomaly(entry, previousPrices);
 }
-
-/** Drops the entries left blank. For an optional item, a blank means "not published" and stays. */
-export function removeBlankEntries(entries) {
-  return entries.filter((entry) => getHeadlinePrice(entry) || findRateItem(entry.code).isOptional);
-}

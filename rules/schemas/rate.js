@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseMoney } from '../money.js';
 import { findRateItem, KIND_RULES, RATE_ITEMS, RATE_KINDS } from '../rates/catalog.js';
-import { getHeadlinePrice, PRICE_FIELDS, removeBlankEntries } from '../rates/prices.js';
+import { getHeadlinePrice, PRICE_FIELDS } from '../rates/prices.js';
 import { allowBlank, createListSchema, dateSchema, idSchema } from './common.js';
 import { withMessages } from './messages.js';
 
@@ -67,7 +67,10 @@ const deskEntriesSchema = z
       return addIssue(context, 'List each code once.');
     }
     if (!entries.some(getHeadlinePrice)) return addIssue(context, 'Enter at least one price.');
-    return removeBlankEntries(entries);
+    // A blank entry is left out, unless it says that an optional item is not published.
+    return entries.filter(
+      (entry) => getHeadlinePrice(entry) || findRateItem(entry.code).isOptional,
+    );
   });
 
 export const rateQuerySchema = z.object({ kind: rateKindSchema });

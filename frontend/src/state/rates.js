@@ -39,7 +39,10 @@ export function useRateHistory({ kind, code }) {
 export const refreshRates = (kind) => queryClient.invalidateQueries({ queryKey: ['rates', kind] });
 
 function prefetchRates(kind) {
-  return queryClient.prefetchQuery({ ...buildRatesQuery(kind), staleTime: BACKGROUND_STALE_TIME_MS });
+  return queryClient.prefetchQuery({
+    ...buildRatesQuery(kind),
+    staleTime: BACKGROUND_STALE_TIME_MS,
+  });
 }
 
 export const ratesSubject = {

@@ -1,6 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
-import { confirmRates, decideHeldReading, fetchRateDesk, publishRates } from '../services/api/rates.js';
+import {
+  confirmRates,
+  decideHeldReading,
+  fetchRateDesk,
+  publishRates,
+} from '../services/api/rates.js';
 import { useDeskMutation } from './deskQueries.js';
 
 export function useRateDesk(kind, date) {

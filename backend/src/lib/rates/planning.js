@@ -42,6 +42,7 @@ function planReadings(storedRates, readings, decide) {
   });
 }
 
+export const getRateKey = ({ code, date }) => `${code} ${date}`;
 export const getFingerprint = ({ code, date, buy, sell, price }) =>
   [code, date, buy, sell, price].join('|');
 

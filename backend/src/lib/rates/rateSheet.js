@@ -1,12 +1,13 @@
 // Reads rates from a CSV file or pasted cells: one row per item and date.
 import { z } from 'zod';
 import { findRateItem, KIND_RULES } from '@sarsarti/rules/rates/catalog.js';
-import { getHeadlinePrice, removeBlankEntries } from '@sarsarti/rules/rates/prices.js';
+import { getHeadlinePrice, PRICE_FIELDS } from '@sarsarti/rules/rates/prices.js';
 import { withMessages } from '@sarsarti/rules/schemas/messages.js';
 import { createRateEntrySchema } from '@sarsarti/rules/schemas/rate.js';
 import { createProblem, removeDuplicates } from '../imports/problems.js';
 import { parseSpreadsheet } from '../imports/spreadsheet.js';
 import { findItemByName, isUnitOfItem } from './itemNames.js';
+import { getRateKey } from './planning.js';
 import { TOO_FAR_AHEAD_MESSAGE } from './readings.js';
 
 const DATE_ALIASES = [
@@ -18,6 +19,8 @@ const DATE_ALIASES = [
   'effective from',
 ];
 
+const BLANK_MARK = /^([-–—]|n\/a|not published)$/i;
+
 // A sheet may have both of a pair: a code and a name, or an AD and a BS date.
 const COLUMNS = [
   { name: 'date', aliases: DATE_ALIASES, isDate: true },
@@ -28,8 +31,11 @@ const COLUMNS = [
     aliases: ['currency', 'metal', 'fuel', 'product', 'name', 'label', 'मुद्रा', 'वस्तु', 'नाम'],
   },
   { name: 'unit', aliases: ['units', 'per', 'एकाइ', 'इकाई'] },
-  { name: 'buy', aliases: ['buying', 'buying rate', 'buy rate', 'खरिद', 'खरिद दर'] },
-  { name: 'sell', aliases: ['selling', 'selling rate', 'sell rate', 'बिक्री', 'बिक्री दर'] },
+  { name: 'buy', aliases: ['buying', 'buying rate', 'buy rate', 'buy Rs', 'खरिद', 'खरिद दर'] },
+  {
+    name: 'sell',
+    aliases: ['selling', 'selling rate', 'sell rate', 'sell Rs', 'बिक्री', 'बिक्री दर'],
+  },
   { name: 'price', aliases: ['rate', 'price Rs', 'price NPR', 'मूल्य', 'दर', 'भाउ'] },
 ];
 
@@ -62,7 +68,11 @@ function createRowSchema({ defaultDate, lastAllowedDate }) {
     }
     const hasDateColumn = 'date' in values || 'bsDate' in values;
     const date = hasDateColumn ? values.date || values.bsDate : defaultDate;
-    return { ...values, code: item.code, date };
+    const priceEntries = PRICE_FIELDS.map((field) => [
+      field,
+      values[field]?.replace(BLANK_MARK, ''),
+    ]);
+    return { code: item.code, date, ...Object.fromEntries(priceEntries) };
   };
   const dateSchema = z
     .string()
@@ -76,10 +86,14 @@ function createRowSchema({ defaultDate, lastAllowedDate }) {
 /** Returns `{ items, problems }`, where each item is a reading plus its `row` number. */
 export function parseRateSheet(buffer, { corrections, ...dateOptions }) {
   const rowSchema = createRowSchema(dateOptions);
-  const { items, problems } = parseSpreadsheet(buffer, { columns: COLUMNS, rowSchema, corrections });
-  if (problems.length === 0 && !items.some(getHeadlinePrice)) {
+  const { items, problems } = parseSpreadsheet(buffer, {
+    columns: COLUMNS,
+    rowSchema,
+    corrections,
+  });
+  const pricedItems = items.filter(getHeadlinePrice);
+  if (problems.length === 0 && pricedItems.length === 0) {
     problems.push(createProblem({ message: 'No row has a price.' }));
   }
-  const result = { items: removeBlankEntries(items), problems };
-  return removeDuplicates(result, ({ code, date }) => `${code} ${date}`);
+  return removeDuplicates({ items: pricedItems, problems }, getRateKey);
 }

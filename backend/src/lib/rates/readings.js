@@ -2,7 +2,7 @@
 import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { toDateColumn } from '../dateColumns.js';
-import { getFingerprint, planEditorReadings, planSourceReadings } from './planning.js';
+import { getFingerprint, getRateKey, planEditorReadings, planSourceReadings } from './planning.js';
 import { findRatesSince, saveRates } from './rateRecords.js';
 
 export const TOO_FAR_AHEAD_MESSAGE = 'A rate can be dated tomorrow at the latest.';
@@ -61,7 +61,7 @@ async function settleHeldReadings({ db, clock }, goodReadings) {
 /** Stores `steps`, which are oldest first. Call it under the lock that they were planned in. */
 export async function applyPlan(services, steps) {
   const rates = steps.map((step) => step.rate).filter(Boolean);
-  const lastRateByKey = new Map(rates.map((rate) => [`${rate.code} ${rate.date}`, rate]));
+  const lastRateByKey = new Map(rates.map((rate) => [getRateKey(rate), rate]));
   await saveRates(services, [...lastRateByKey.values()]);
 
   const heldRows = steps.filter((step) => step.outcome === 'held').map(toHeldReadingRow);

@@ -6,12 +6,14 @@
 //   buildQuery({ today, pageNumber }), hasNextPage(page)   for polling
 //   readPages(pages)        returns [{ code, effectiveAt, ...prices }]
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
-import { NO_PRICES } from '@sarsarti/rules/rates/prices.js';
+import { findRateItem } from '@sarsarti/rules/rates/catalog.js';
+import { haveSamePrices, NO_PRICES } from '@sarsarti/rules/rates/prices.js';
 import { decodeText } from '../imports/table.js';
 import { SourceError } from '../sources/sourceError.js';
 import { centralBankFormat } from './formats/centralBank.js';
 import { goldDealersFormat } from './formats/goldDealers.js';
 import { oilCorporationFormat } from './formats/oilCorporation.js';
+import { getRateKey } from './planning.js';
 
 const FORMATS = [centralBankFormat, goldDealersFormat, oilCorporationFormat];
 const MAX_READING_COUNT = 10_000;
@@ -42,6 +44,16 @@ export function parsePage(format, buffer) {
   throw new SourceError(`The format has changed: ${path} is missing or not valid.`);
 }
 
+function rejectConflictingReadings(readings) {
+  const readingsByKey = new Map(readings.map((reading) => [getRateKey(reading), reading]));
+  const conflict = readings.find(
+    (reading) => !haveSamePrices(reading, readingsByKey.get(getRateKey(reading))),
+  );
+  if (!conflict) return;
+  const { label } = findRateItem(conflict.code);
+  throw new SourceError(`${label} has two prices for ${conflict.date}.`);
+}
+
 /** Returns the readings of parsed `pages`, none of which may be dated after `lastAllowedDate`. */
 export function extractReadings(format, pages, lastAllowedDate) {
   const readings = format.readPages(pages).map((reading) => ({
@@ -55,6 +67,7 @@ export function extractReadings(format, pages, lastAllowedDate) {
   }
   const futureReading = readings.find((reading) => reading.date > lastAllowedDate);
   if (futureReading) throw new SourceError(`The date ${futureReading.date} is in the future.`);
+  rejectConflictingReadings(readings);
   return readings;
 }
 

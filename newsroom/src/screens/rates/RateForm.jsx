@@ -4,7 +4,11 @@ import { modals } from '@mantine/modals';
 import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { findRateItem, KIND_RULES, listRateItems } from '@sarsarti/rules/rates/catalog.js';
-import { findEntryAnomaly, findLastCheckedRate, formatPrice } from '@sarsarti/rules/rates/prices.js';
+import {
+  findEntryAnomaly,
+  findLastCheckedRate,
+  formatPrice,
+} from '@sarsarti/rules/rates/prices.js';
 import { ratePublicationSchema } from '@sarsarti/rules/schemas/rate.js';
 import { useConfirmRates, usePublishRates } from '../../state/rates.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';

@@ -6,7 +6,12 @@ import { useImport } from '../../state/imports.js';
 import ImportPanel from '../shared/ImportPanel.jsx';
 import { formatPrices } from './rateLabels.js';
 
-const OUTCOME_LABELS = { published: 'New', unchanged: 'No change', held: 'Held', skipped: 'Skipped' };
+const OUTCOME_LABELS = {
+  published: 'New',
+  unchanged: 'No change',
+  held: 'Held',
+  skipped: 'Skipped',
+};
 
 const PREVIEW_COLUMNS = [
   { label: 'Date', render: (item) => item.date },

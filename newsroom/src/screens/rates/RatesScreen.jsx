@@ -82,7 +82,9 @@ export default function RatesScreen() {
               value={kind}
               h={44}
               px="xs"
-              rightSection={<StatusMark status={statuses?.find((status) => status.kind === kind)} />}
+              rightSection={
+                <StatusMark status={statuses?.find((status) => status.kind === kind)} />
+              }
             >
               {KIND_LABELS[kind]}
             </Tabs.Tab>

@@ -2,16 +2,17 @@
 import { z } from 'zod';
 import { MAX_PRICE, parseDecimal } from '@sarsarti/rules/money.js';
 import { fromNepalTime } from '@sarsarti/rules/nepalTime.js';
-import { allowBlank, dateSchema, timestampSchema } from '@sarsarti/rules/schemas/common.js';
+import { dateSchema, timestampSchema } from '@sarsarti/rules/schemas/common.js';
+
+const blankPriceSchema = z.literal([null, '']).transform(() => null);
 
 /** A price as a number or a string. A blank one parses to null, and its reading is then held. */
-export const sourcePriceSchema = allowBlank(
-  z
-    .union([z.string(), z.number()])
-    .transform((value) => parseDecimal(String(value)))
-    .refine((price) => price?.lte(MAX_PRICE))
-    .transform((price) => price.toFixed(2)),
-);
+export const sourcePriceSchema = z
+  .union([z.string(), z.number()])
+  .transform((value) => parseDecimal(String(value)))
+  .refine((price) => price?.lte(MAX_PRICE))
+  .transform((price) => price.toFixed(2))
+  .or(blankPriceSchema);
 
 const nepalTimestampSchema = z
   .string()

@@ -1,5 +1,6 @@
 // The gold and silver dealers' federation: today's and the previous trading day's prices.
 import { z } from 'zod';
+import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { findRateItem } from '@sarsarti/rules/rates/catalog.js';
 import { SourceError } from '../../sources/sourceError.js';
 import { sourcePriceSchema, sourceTimeSchema } from './fields.js';
@@ -14,8 +15,10 @@ const rowSchema = z.object({
   todayDate: sourceTimeSchema,
   todayBaseRatePerGram: sourcePriceSchema,
   yestardayDate: sourceTimeSchema.nullish(),
-  yestardayBaseRatePerGram: sourcePriceSchema,
+  yestardayBaseRatePerGram: sourcePriceSchema.optional(),
 });
+
+const hasPrice = (reading) => Number(reading.price) > 0;
 
 function readRow(row) {
   const name = Object.keys(CODES_BY_NAME).find((candidate) => row.rateType.includes(candidate));
@@ -25,12 +28,13 @@ function readRow(row) {
   const { code, isOptional } = findRateItem(CODES_BY_NAME[name]);
   const today = { code, price: row.todayBaseRatePerGram, effectiveAt: row.todayDate };
   const previousDay = { code, price: row.yestardayBaseRatePerGram, effectiveAt: row.yestardayDate };
-  const isPublished = (reading) => reading.effectiveAt && Number(reading.price) > 0;
+  const hasPreviousDay =
+    hasPrice(previousDay) &&
+    row.yestardayDate &&
+    toNepalDate(row.yestardayDate) < toNepalDate(row.todayDate);
   // Zero is how mirrors say that tejabi gold has no price. For any other metal it is held.
-  return [
-    isPublished(previousDay) && previousDay,
-    (isPublished(today) || !isOptional) && today,
-  ].filter(Boolean);
+  const hasToday = hasPrice(today) || !isOptional;
+  return [hasPreviousDay && previousDay, hasToday && today].filter(Boolean);
 }
 
 export const goldDealersFormat = {

@@ -11,7 +11,13 @@ import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
 const MAX_AMOUNT_LENGTH = 12;
 
 /** Converts an amount of `unitLabel` to rupees or, in the `fromRupees` direction, the reverse. */
-export default function Converter({ quote, unitLabel, initialAmounts, direction, onDirectionChange }) {
+export default function Converter({
+  quote,
+  unitLabel,
+  initialAmounts,
+  direction,
+  onDirectionChange,
+}) {
   const styles = useStyles();
   const { colors, name: themeName } = useAppTheme();
   const { t, language } = useLocale();
@@ -43,7 +49,9 @@ export default function Converter({ quote, unitLabel, initialAmounts, direction,
           keyboardAppearance={themeName}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          onChangeText={(newText) => setTextByDirection({ ...textByDirection, [direction]: newText })}
+          onChangeText={(newText) =>
+            setTextByDirection({ ...textByDirection, [direction]: newText })
+          }
           style={styles.input}
         />
         <Typography variant="captionStrong" color="muted" aria-hidden>
@@ -58,7 +66,13 @@ export default function Converter({ quote, unitLabel, initialAmounts, direction,
         onPress={() => onDirectionChange(isToRupees ? 'fromRupees' : 'toRupees')}
       />
       {amount ? (
-        <Typography role="status" aria-live="polite" variant="headline" align="right" style={styles.result}>
+        <Typography
+          role="status"
+          aria-live="polite"
+          variant="headline"
+          align="right"
+          style={styles.result}
+        >
           {formatResult()}
         </Typography>
       ) : (

@@ -1,6 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
-import { findLastCheckedRate, getHeadlinePrice, isRateStale } from '@sarsarti/rules/rates/prices.js';
+import {
+  findLastCheckedRate,
+  getHeadlinePrice,
+  isRateStale,
+} from '@sarsarti/rules/rates/prices.js';
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import Typography from '../../../components/Typography.jsx';

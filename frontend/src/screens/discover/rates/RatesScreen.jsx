@@ -28,7 +28,9 @@ function RateNotices({ rates, hasWarning }) {
     <>
       {hasWarning && <Notice tone="warning">{t('rates.sourceWarning')}</Notice>}
       {isStale && (
-        <Notice>{t('rates.lastUpdated', { date: formatLongDate(lastCheckedRate.checkedAt) })}</Notice>
+        <Notice>
+          {t('rates.lastUpdated', { date: formatLongDate(lastCheckedRate.checkedAt) })}
+        </Notice>
       )}
     </>
   );
@@ -109,7 +111,11 @@ export default function RatesScreen({ route }) {
       title={t(`rates.titles.${kind}`)}
       actions={<IconAction icon="refresh" label={t('rates.refresh')} onPress={handleRefresh} />}
     >
-      <QueryContent query={query} errorTitle={t('rates.unavailable')} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent
+        query={query}
+        errorTitle={t('rates.unavailable')}
+        skeletonHeights={SKELETON_HEIGHTS}
+      >
         {renderRates}
       </QueryContent>
     </Screen>

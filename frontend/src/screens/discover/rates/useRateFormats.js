@@ -17,7 +17,8 @@ export function useRateFormats() {
   function formatShortDate(instant) {
     const bsDate = convertAdToBs(toNepalDate(instant), corrections);
     if (!bsDate) return formatAdDate(toNepalDate(instant), language);
-    if (bsDate.year !== convertAdToBs(today, corrections)?.year) return formatBsDate(bsDate, language);
+    if (bsDate.year !== convertAdToBs(today, corrections)?.year)
+      return formatBsDate(bsDate, language);
     return localizeDigits(`${bsDate.day} ${BS_MONTH_NAMES[language][bsDate.month - 1]}`, language);
   }
 
