@@ -48,6 +48,10 @@ describe("the bank's format", () => {
     assert.equal(reading.effectiveAt.toISOString(), '2027-01-06T18:15:00.000Z');
   });
 
+  test('a malformed currency code is refused, not skipped', () => {
+    assert.throws(() => readJson(BANK_JSON.replace('INR', 'INR.')), /currency.iso3/);
+  });
+
   test('a changed unit is refused', () => {
     const json = BANK_JSON.replace('"unit":100', '"unit":1');
     assert.throws(() => readJson(json), /INR is quoted per 1, not per 100/);
@@ -72,6 +76,11 @@ describe("the gold dealers' format", () => {
   test('a previous price of the same day is ignored', () => {
     const json = GOLD_JSON.replaceAll('2027-01-06T04:40', '2027-01-07T03:00');
     assert.deepEqual(summarizeJson(json), ['fine_gold 2027-01-07 306800.00']);
+  });
+
+  test('a time may have a space and an offset without a colon', () => {
+    const json = GOLD_JSON.replaceAll('T04:00:00.000+00:00', ' 09:45:00+0545');
+    assert.deepEqual(readJson(json), readJson(GOLD_JSON));
   });
 
   test('an unknown unit is refused', () => {

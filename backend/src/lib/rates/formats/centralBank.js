@@ -12,7 +12,11 @@ const MAX_DAYS_PER_PAGE = 100;
 const currencySchema = z.preprocess(
   (currency) => ({ iso3: currency?.iso3 ?? currency?.ISO3, unit: currency?.unit }),
   z.object({
-    iso3: z.string().trim().toUpperCase(),
+    iso3: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/),
     unit: createIntegerSchema({ min: 1, max: 1e6 }),
   }),
 );

@@ -20,8 +20,11 @@ const nepalTimestampSchema = z
   .pipe(z.tuple([dateSchema, z.iso.time().optional()]))
   .transform(([date, time]) => fromNepalTime(date, time));
 
+const zonedTimestampSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(timestampSchema)
+  .transform((text) => new Date(text));
+
 /** Parses to a Date. A time without a zone is Nepal time. */
-export const sourceTimeSchema = z.union([
-  timestampSchema.transform((text) => new Date(text)),
-  nepalTimestampSchema,
-]);
+export const sourceTimeSchema = z.union([zonedTimestampSchema, nepalTimestampSchema]);
