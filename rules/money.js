@@ -36,6 +36,10 @@ export function parseDecimal(text) {
 
 /** Returns `{ amount }`, a decimal string with two places, or `{ problem }`, a message. */
 export function parseMoney(text) {
+  // A spreadsheet drops digits when it saves 306800 as 3.07E+05.
+  if (/\de[+-]?\d/i.test(text)) {
+    return { problem: 'Scientific notation can lose digits. Format the cell as a number.' };
+  }
   const value = parseDecimal(text);
   if (!value) return { problem: 'Enter a price such as 152.39 or 3,06,800.' };
 

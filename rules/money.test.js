@@ -33,7 +33,7 @@ for (const [amount, spellings] of Object.entries(SPELLINGS_BY_AMOUNT)) {
   }
 }
 
-for (const text of ['', 'Rs', '-5', '(200)', '3,06,80', '3.07E+05', '152 153 1', '$152', '12%']) {
+for (const text of ['', 'Rs', '-5', '(200)', '3,06,80', '152 153 1', '$152', '12%']) {
   test(`"${text}" is not a price`, () => assert.match(parseMoney(text).problem, /Enter a price/));
 }
 
@@ -44,6 +44,10 @@ test('a dot before three digits is ambiguous', () => {
 
 test('a price is not rounded silently', () => {
   assert.equal(parseMoney('152.3956').problem, 'Use at most two decimal places.');
+});
+
+test('scientific notation is refused by name', () => {
+  assert.match(parseMoney('3.07E+05').problem, /Scientific notation/);
 });
 
 test('a price must fit its column', () => {
