@@ -94,13 +94,11 @@ test.describe('the desk', () => {
     const json = JSON.stringify(buildBankBody({ [TEST_DATE]: { JPY: ['9.57', '9.60'] } }));
     const desk = await openNewsroom({ path: '/rates', staff: editor });
     await getButton(desk, 'Import').click();
-    await desk
-      .locator('input[accept=".json"]')
-      .setInputFiles({
-        name: 'bank.json',
-        mimeType: 'application/json',
-        buffer: Buffer.from(json),
-      });
+    await desk.locator('input[accept=".json"]').setInputFiles({
+      name: 'bank.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(json),
+    });
     await expect(desk.getByLabel('Japanese yen sell')).toHaveValue('9.60');
   });
 });

@@ -10,9 +10,8 @@ function HeldReading({ reading }) {
   return (
     <Group role="group" aria-label={title} justify="space-between" gap="xs">
       <div>
-        <Text fw={700}>
-          {title}: {formatPrices(reading)}
-        </Text>
+        <Text fw={700}>{title}</Text>
+        <Text>{formatPrices(reading)}</Text>
         <Text size="sm">{reading.message}</Text>
       </div>
       <Group gap="xs">

@@ -95,7 +95,11 @@ export default function RateForm({ kind, desk }) {
             <Table.Tr>
               <Table.Th>Item</Table.Th>
               {KIND_RULES[kind].priceFields.map((field) => (
-                <Table.Th key={field} ta="right" w={{ base: 104, sm: 180 }}>
+                <Table.Th
+                  key={field}
+                  ta="right"
+                  w={{ base: kind === 'forex' ? 104 : 140, sm: 180 }}
+                >
                   {FIELD_LABELS[field]} (Rs)
                 </Table.Th>
               ))}

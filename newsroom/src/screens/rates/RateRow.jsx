@@ -42,7 +42,7 @@ export default function RateRow({ item, index, rateInForce, form }) {
         <EditNote values={values} rateInForce={rateInForce} />
       </Table.Th>
       {KIND_RULES[item.kind].priceFields.map((field) => (
-        <Table.Td key={field}>
+        <Table.Td key={field} valign="top">
           <TextInput
             {...form.register(`rates.${index}.${field}`)}
             aria-label={`${item.label} ${FIELD_LABELS[field].toLowerCase()}`}

@@ -37,7 +37,7 @@ function KindPanel({ kind, date }) {
   return (
     <QueryContent query={query}>
       {(desk) => (
-        <Stack>
+        <Stack maw={760}>
           {desk.heldReadings.length > 0 && <HeldReadings readings={desk.heldReadings} />}
           <RateForm key={date} kind={kind} desk={desk} />
         </Stack>

@@ -16,11 +16,9 @@ import RateMark from './RateMark.jsx';
 import { describeChange, RATE_VIEWS } from './rateViews.js';
 import { useRateFormats } from './useRateFormats.js';
 
-const COLUMN_WIDTH = 62;
-
-function Cell(props) {
+function Cell({ width, ...props }) {
   const { fontScale } = useWindowDimensions();
-  return <Typography align="right" style={{ minWidth: COLUMN_WIDTH * fontScale }} {...props} />;
+  return <Typography align="right" style={{ minWidth: width * fontScale }} {...props} />;
 }
 
 /** Returns `{ text, label, variant, color }` for each price cell of a row. */
@@ -78,7 +76,7 @@ function RateRow({ rate, isPinned, isSelected, isOutdated, onPress }) {
         )}
       </View>
       {cells.map(({ text, label, ...textProps }) => (
-        <Cell key={label} {...textProps}>
+        <Cell key={label} width={view.columnWidth} {...textProps}>
           {text}
         </Cell>
       ))}
@@ -105,7 +103,7 @@ export default function RateTable({ rates, selectedCode, onSelect }) {
           {view.describeTable(lastCheckedRate, formats)}
         </Typography>
         {view.columns.map(({ labelKey }) => (
-          <Cell key={labelKey} variant="caption" color="muted" aria-hidden>
+          <Cell key={labelKey} width={view.columnWidth} variant="caption" color="muted" aria-hidden>
             {formats.t(labelKey)}
           </Cell>
         ))}

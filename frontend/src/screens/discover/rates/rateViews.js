@@ -1,6 +1,6 @@
 // How each kind of rate is shown. `formats` is the result of useRateFormats.
 //
-//   columns                            the table's price columns
+//   columns, columnWidth               the table's price columns
 //   describeTable(newestRate, formats) the table's heading
 //   describeRow(rate, formats)         `{ title, caption }`
 //   listUnits(rate, formats)           the converter's units: `count` of one costs the price in
@@ -16,6 +16,7 @@ const buildUnit = (label, count, field) => ({
 const forex = {
   icon: 'swap-horizontal',
   canPin: true,
+  columnWidth: 60,
   columns: [
     { field: 'buy', labelKey: 'rates.columns.buy' },
     { field: 'sell', labelKey: 'rates.columns.sell', isMain: true },
@@ -39,6 +40,7 @@ const forex = {
 const metal = {
   icon: 'gold',
   hasChangeInRows: true,
+  columnWidth: 80,
   columns: [
     { field: 'tenGramPrice', labelKey: 'rates.columns.tenGrams' },
     { field: 'price', labelKey: 'rates.columns.tola', isMain: true },
@@ -56,6 +58,7 @@ const metal = {
 const fuel = {
   icon: 'gas-station-outline',
   hasChangeInRows: true,
+  columnWidth: 60,
   columns: [{ field: 'price', labelKey: 'rates.columns.litre', isMain: true }],
   describeTable: (rate, { t }) => t('rates.fuelArea'),
   describeRow: (rate, { t, getName, formatShortDate }) => ({
