@@ -58,6 +58,7 @@ export default function DiscoverTile({
 const useStyles = createStyleHook(() => ({
   tile: { flex: 1, padding: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  // The negative margin keeps "Gold & Silver" on one line at a width of 360.
+  title: { flex: 1, marginRight: -8 },
   value: { marginTop: 8 },
 }));
