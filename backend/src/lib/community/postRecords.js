@@ -58,6 +58,8 @@ export async function publishPost(services, post) {
       status: 'published',
       storyId: story.id,
       reason: null,
+      flags: [],
+      matchedWords: [],
       queuedAt: null,
       version: { increment: 1 },
       reports: { updateMany: { where: { settledAt: null }, data: { settledAt: now } } },

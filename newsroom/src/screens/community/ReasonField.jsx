@@ -1,0 +1,55 @@
+import { Button, Group, Textarea } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import { STANDARD_REASONS } from '@sarsarti/rules/moderation.js';
+import { MAX_REASON_LENGTH } from '@sarsarti/rules/schemas/moderation.js';
+import { countCharacters } from '@sarsarti/rules/text.js';
+import { REASON_LABELS } from './labels.js';
+import { useShortcuts } from './useShortcuts.js';
+
+// Leaving the field makes the single-key shortcuts work again.
+const handleKeyDown = getHotkeyHandler(
+  ['Enter', 'Escape'].map((key) => [key, (event) => event.target.blur()]),
+);
+
+/** The reason that an author is given. A number key fills in a standard one in `language`. */
+export default function ReasonField({ language, value, onChange }) {
+  const options = Object.entries(STANDARD_REASONS).map(([name, texts], index) => ({
+    digit: index + 1,
+    label: REASON_LABELS[name],
+    text: texts[language],
+  }));
+  useShortcuts(options.map(({ digit, text }) => [`Digit${digit}`, () => onChange(text)]));
+
+  return (
+    <>
+      <Textarea
+        label="Reason shown to the author"
+        rows={2}
+        value={value}
+        error={
+          countCharacters(value) > MAX_REASON_LENGTH &&
+          `Use at most ${MAX_REASON_LENGTH} characters.`
+        }
+        onChange={(event) => onChange(event.currentTarget.value)}
+        onKeyDown={handleKeyDown}
+      />
+      <Group gap={6}>
+        {options.map(({ digit, label, text }) => (
+          <Button
+            key={digit}
+            size="compact-sm"
+            fz="xs"
+            fw={500}
+            radius="xl"
+            variant="light"
+            color={text === value ? 'accent' : 'secondary'}
+            aria-pressed={text === value}
+            onClick={() => onChange(text)}
+          >
+            {digit} · {label}
+          </Button>
+        ))}
+      </Group>
+    </>
+  );
+}
