@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { HOUR_MS } from '@sarsarti/rules/nepalTime.js';
+import { RECENT_WINDOW_SIZE } from '../../backend/src/lib/search/storySearch.js';
 import { createImage, insertStories, insertStory } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -214,6 +215,15 @@ describe('the story desk', () => {
         [...body.items.map(({ id }) => id), ...laterIds],
         stories.map(({ id }) => id),
       );
+    });
+
+    it('finds a story that is older than the recent window', async () => {
+      const story = await insertStory(server, { title: 'Pangolin sighted' });
+      await server.db.$executeRaw`
+        INSERT INTO "Story" (id, kind, status, category, language, title, summary, "updatedAt")
+        SELECT 'newer' || number, 'editorial', 'draft', 'national', 'en', 'Newer', '', ${getTimeIn(1)}
+        FROM generate_series(1, ${RECENT_WINDOW_SIZE}::int) number`;
+      assert.deepEqual(await listStoryIds({ q: 'pangolin' }), [story.id]);
     });
 
     it('combines the search with a status', async () => {

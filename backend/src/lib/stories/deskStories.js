@@ -56,16 +56,20 @@ function buildListFilter({ status, cursor }) {
     ${position ? sql`AND (story."updatedAt", story.id) < (${position.timestamp}, ${position.id})` : empty}`;
 }
 
-/** Scans recent stories, which suffices for a common word, and otherwise uses the search index. */
+/** Recent stories suffice for a common word or a rare status; otherwise it uses the search index. */
 async function findMatchingIds({ db }, { q, status, cursor }) {
   const listFilter = buildListFilter({ status, cursor });
-  const recentMatches = await db.$queryRaw`
-    SELECT id FROM (
+  const [{ scannedCount, recentIds }] = await db.$queryRaw`
+    SELECT count(*)::int AS "scannedCount", coalesce(
+      array_agg(id ORDER BY ${LAST_UPDATED_FIRST}) FILTER (WHERE ${buildMatchFilter(q)}), '{}'
+    ) AS "recentIds"
+    FROM (
       SELECT * FROM "Story" story WHERE ${listFilter} ORDER BY ${LAST_UPDATED_FIRST}
       LIMIT ${raw(String(RECENT_WINDOW_SIZE))}
-    ) story
-    WHERE ${buildMatchFilter(q)} ORDER BY ${LAST_UPDATED_FIRST} LIMIT ${PAGE_SIZE + 1}`;
-  if (recentMatches.length > PAGE_SIZE) return recentMatches.map((match) => match.id);
+    ) story`;
+  if (recentIds.length > PAGE_SIZE || scannedCount < RECENT_WINDOW_SIZE) {
+    return recentIds.slice(0, PAGE_SIZE + 1);
+  }
 
   const matches = await db.$queryRaw`
     WITH match AS MATERIALIZED (
