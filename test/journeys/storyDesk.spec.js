@@ -225,3 +225,19 @@ test('an editor finds a story and withdraws it', async ({ server, openNewsroom }
   await expect(page.getByRole('button', { name: 'Publish again' })).toBeVisible();
   await server.createGuest().get(`/stories/${id}`).expect(404);
 });
+
+test('a saved draft is published without further edits', async ({ server, openNewsroom }) => {
+  const { id } = await insertStory(server, { status: 'draft', publishedAt: null });
+  const page = await openNewsroom({ path: `/stories/${id}`, staff: editor });
+  await clickButton(page, 'Publish');
+  await expect(page.getByText('Story published')).toBeVisible();
+  await server.createGuest().get(`/stories/${id}`).expect(200);
+});
+
+test('a deleted draft leaves the list', async ({ server, openNewsroom }) => {
+  const { id } = await insertStory(server, { status: 'draft', publishedAt: null });
+  const page = await openNewsroom({ path: `/stories/${id}`, staff: editor });
+  await clickButton(page, 'Delete');
+  await clickButton(page.getByRole('dialog'), 'Delete');
+  await expect(page.getByText('No stories yet')).toBeVisible();
+});

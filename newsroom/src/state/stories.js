@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as api from '../services/api/stories.js';
 import { useDeskMutation, usePagedList } from './deskQueries.js';
+import { queryClient } from './queryClient.js';
 
 export const useStories = (filters) =>
   usePagedList(['stories', filters], (cursor) => api.fetchStories({ ...filters, cursor }));
@@ -9,10 +10,16 @@ export const useStory = (id) =>
   useQuery({ queryKey: ['story', id], queryFn: () => api.fetchStory(id), gcTime: 0 });
 
 /** Creates a story when `id` is undefined. */
-export const useSaveStory = (id) =>
-  useDeskMutation(({ input, version, idempotencyKey }) =>
-    id ? api.updateStory(id, { ...input, version }) : api.createStory(input, idempotencyKey),
-  );
+export function useSaveStory(id) {
+  return useDeskMutation(async ({ input, version, idempotencyKey }) => {
+    const story = id
+      ? await api.updateStory(id, { ...input, version })
+      : await api.createStory(input, idempotencyKey);
+    // The form follows this query, so it must hold the saved text even if the refetch fails.
+    queryClient.setQueryData(['story', story.id], story);
+    return story;
+  });
+}
 
 export const useWithdrawStory = () =>
   useDeskMutation(api.withdrawStory, { successMessage: 'Story withdrawn' });
