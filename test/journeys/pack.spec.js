@@ -1,5 +1,11 @@
 import { DAY_MS, getDayEnd, MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
-import { getCurrentPage, getCurrentTitle, goOffline, goOnline } from '../support/browser/app.js';
+import {
+  getCurrentPage,
+  getCurrentTitle,
+  goOffline,
+  goOnline,
+  openTab,
+} from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import {
   expectHeaderStreak,
@@ -8,7 +14,9 @@ import {
   getPackProgress,
   swipeToPackCard,
 } from '../support/browser/pack.js';
+import { openSignInFromProfile, signInThroughApp } from '../support/browser/signIn.js';
 import { TEST_DATE } from '../support/clock.js';
+import { insertStreak } from '../support/packs.js';
 import { insertStories } from '../support/stories.js';
 
 const findCompletions = ({ db }) => db.packCompletion.findMany({ select: { date: true } });
@@ -56,6 +64,30 @@ test.describe('a pack of five', () => {
     await swipeToPackCard(page, 5);
     await page.getByRole('button', { name: 'Close' }).click();
     await expectHeaderStreak(page, 1);
+  });
+
+  test("finished as a guest extends the member's streak at sign-in", async ({
+    server,
+    openApp,
+  }) => {
+    const member = await server.createUser({ address: 'sita@example.com' });
+    await insertStreak(server, { userId: member.user.id }, 2);
+    const page = await openApp();
+    await finishPack(page, 5);
+    await page.getByRole('button', { name: 'Back to the feed' }).click();
+
+    await openSignInFromProfile(page);
+    await signInThroughApp(page, server, 'sita@example.com');
+
+    await openTab(page, 'Home');
+    await expectHeaderStreak(page, 3);
+  });
+
+  test("leads on to today's poll", async ({ openApp }) => {
+    const page = await openApp();
+    await finishPack(page, 5);
+    await page.getByRole('button', { name: 'Vote in today’s poll' }).click();
+    await expect(page.getByRole('heading', { name: 'Polls', exact: true })).toBeVisible();
   });
 
   test('finished offline counts for its own date on the next day', async ({ server, openApp }) => {

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { MAX_BOOKMARK_COUNT } from '@sarsarti/rules/schemas/bookmark.js';
 import { goOffline, goOnline, openTab } from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { blockAuthorFromMenu } from '../support/browser/posts.js';
 import {
   getSaveButton,
   getSavedRows,
@@ -10,6 +11,7 @@ import {
   saveCards,
 } from '../support/browser/saved.js';
 import { openSignInFromProfile, signInThroughApp } from '../support/browser/signIn.js';
+import { insertPublishedPost } from '../support/posts.js';
 import { insertEditorialImage, insertStories, insertStory } from '../support/stories.js';
 
 const ADDRESS = 'sita@example.com';
@@ -119,6 +121,18 @@ test('a withdrawn story reads "No longer available"', async ({ server, openApp }
   await server.db.story.updateMany({ data: { status: 'withdrawn' } });
   await openSaved(page);
   await expect(getSavedRows(page)).toHaveText([/No longer available/]);
+});
+
+test("blocking an author hides the author's saved posts", async ({ server, openApp }) => {
+  const [story] = await insertStories(server, 1);
+  const post = await insertPublishedPost(server, await server.createUser());
+  const member = await createMemberWithBookmarks(server, [{ id: post.storyId }, story]);
+  const page = await openApp({ member, path: '/saved' });
+
+  await getSavedRows(page).getByText(post.fields.title).click();
+  await blockAuthorFromMenu(page);
+
+  await expect(getSavedRows(page)).toHaveText([/Story 1/]);
 });
 
 test('a full list refuses another story and states the limit', async ({ server, openApp }) => {

@@ -1,5 +1,6 @@
 // The reading list: the server's last answer, with this device's unsent changes laid over it. A
 // guest's list consists of unsent changes only, so merging it at sign-in is an ordinary sync.
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import {
@@ -14,7 +15,7 @@ import { useBlockedAuthorIds } from './blocks.js';
 import { getNowMs } from './clock.js';
 import { isOffline } from './connectivity.js';
 import { createOwnerStore, getOwnerId, omitKeys } from './ownerStore.js';
-import { getMember } from './session.js';
+import { getMember, useMember } from './session.js';
 import { retainStories } from './stories/offlineStories.js';
 import { getCachedStory, refreshStories } from './stories/storyCache.js';
 import { showToast } from './toasts.js';
@@ -141,6 +142,24 @@ export function useBookmarks() {
       ),
     [record, blockedAuthorIds],
   );
+}
+
+/**
+ * Returns useBookmarks as a query result, and refreshes it on mount. A member's empty list counts
+ * as data only once the server has confirmed it.
+ */
+export function useBookmarksQuery() {
+  const bookmarks = useBookmarks();
+  const member = useMember();
+  const hasSynced = useRecord((record) => record.syncedAtMs > 0);
+  const { error, refetch } = useQuery({
+    queryKey: ['bookmarksRefresh'],
+    queryFn: () => refreshBookmarks().then(() => null),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const isLoaded = !member || hasSynced || bookmarks.length > 0;
+  return { data: isLoaded ? bookmarks : undefined, error, refetch };
 }
 
 export const bookmarksSubject = {

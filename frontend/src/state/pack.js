@@ -62,12 +62,13 @@ const syncCompletions = createSerialTask(async () => {
   } while (unsentEntries.length > 0);
 });
 
-// The server moves the completions that it already has when the guest signs in.
+// Mirrors the server, which moves the guest's completions to the member at sign-in.
 function mergeGuestRecord() {
   const guestRecord = takeGuestRecord();
   if (!guestRecord) return;
-  const { pending, position } = getRecord();
+  const { syncedDates, pending, position } = getRecord();
   updateRecord({
+    syncedDates: [...guestRecord.syncedDates, ...syncedDates],
     pending: { ...guestRecord.pending, ...pending },
     position: guestRecord.position ?? position,
   });

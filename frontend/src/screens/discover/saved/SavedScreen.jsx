@@ -1,16 +1,17 @@
 // The reading list, newest first.
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { MAX_BOOKMARK_COUNT } from '@sarsarti/rules/schemas/bookmark.js';
 import Icon from '../../../components/Icon.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Panel from '../../../components/Panel.jsx';
+import QueryContent from '../../../components/QueryContent.jsx';
 import StatusMessage from '../../../components/StatusMessage.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
-import { refreshBookmarks, useBookmarks } from '../../../state/bookmarks.js';
+import { refreshBookmarks, useBookmarksQuery } from '../../../state/bookmarks.js';
 import { openSignIn, useMember } from '../../../state/session.js';
 import { showErrorToast } from '../../../state/toasts.js';
 import { createStyleHook } from '../../../theme/theme.js';
@@ -43,37 +44,44 @@ function ListHeader({ bookmarkCount }) {
   );
 }
 
-export default function SavedScreen({ navigation }) {
+function SavedList({ bookmarks }) {
+  const navigation = useNavigation();
   const { t } = useLocale();
-  const bookmarks = useBookmarks();
   const refresh = useMutation({ mutationFn: refreshBookmarks, onError: showErrorToast });
-  useEffect(() => {
-    // The stored list is already on screen, so only a pull reports a failure.
-    refreshBookmarks().catch(() => {});
-  }, []);
 
+  if (bookmarks.length === 0) {
+    return (
+      <StatusMessage
+        icon="bookmark-outline"
+        title={t('saved.emptyTitle')}
+        message={t('saved.emptyMessage')}
+        action={{
+          label: t('saved.browse'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+        }}
+      />
+    );
+  }
+  return (
+    <FlatList
+      data={bookmarks}
+      keyExtractor={(bookmark) => bookmark.storyId}
+      renderItem={renderRow}
+      ListHeaderComponent={<ListHeader bookmarkCount={bookmarks.length} />}
+      refreshing={refresh.isPending}
+      onRefresh={refresh.mutate}
+    />
+  );
+}
+
+export default function SavedScreen() {
+  const { t } = useLocale();
+  const bookmarksQuery = useBookmarksQuery();
   return (
     <Screen title={t('saved.title')}>
-      {bookmarks.length === 0 ? (
-        <StatusMessage
-          icon="bookmark-outline"
-          title={t('saved.emptyTitle')}
-          message={t('saved.emptyMessage')}
-          action={{
-            label: t('saved.browse'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
-        />
-      ) : (
-        <FlatList
-          data={bookmarks}
-          keyExtractor={(bookmark) => bookmark.storyId}
-          renderItem={renderRow}
-          ListHeaderComponent={<ListHeader bookmarkCount={bookmarks.length} />}
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-        />
-      )}
+      <QueryContent query={bookmarksQuery}>
+        {(bookmarks) => <SavedList bookmarks={bookmarks} />}
+      </QueryContent>
     </Screen>
   );
 }

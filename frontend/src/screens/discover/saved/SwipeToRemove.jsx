@@ -8,6 +8,8 @@ import { createStyleHook } from '../../../theme/theme.js';
 import { USE_NATIVE_DRIVER } from '../../../utils/motion.js';
 
 const REMOVAL_DISTANCE = 110;
+// The left edge belongs to the iOS back gesture, which must not remove a row.
+const GESTURE_HIT_SLOP = { left: -50 };
 
 function RemovalBackdrop({ flexDirection }) {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export default function SwipeToRemove({ onRemove, children }) {
   const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
+      hitSlop={GESTURE_HIT_SLOP}
       leftThreshold={REMOVAL_DISTANCE}
       rightThreshold={REMOVAL_DISTANCE}
       renderLeftActions={() => <RemovalBackdrop flexDirection="row" />}
