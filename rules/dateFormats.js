@@ -27,6 +27,22 @@ export const SHORT_WEEKDAY_NAMES = {
   ne: splitNames('आइत सोम मंगल बुध बिही शुक्र शनि'),
 };
 
+/** Splits a YYYY-MM-DD date of either calendar into `{ year, month, day }`. */
+export function splitDate(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return { year, month, day };
+}
+
+/** Joins the parts of a date of either calendar into YYYY-MM-DD. */
+export function joinDate({ year, month, day }) {
+  return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+/** Formats a BS month as "Poush 2083". */
+export function formatBsMonth({ year, month }, language) {
+  return localizeDigits(`${BS_MONTH_NAMES[language][month - 1]} ${year}`, language);
+}
+
 /** Formats a BS date as "23 Poush 2083". */
 export function formatBsDate({ year, month, day }, language) {
   return localizeDigits(`${day} ${BS_MONTH_NAMES[language][month - 1]} ${year}`, language);
@@ -34,6 +50,24 @@ export function formatBsDate({ year, month, day }, language) {
 
 /** Formats a YYYY-MM-DD date as "7 January 2027". */
 export function formatAdDate(adDate, language) {
-  const [year, month, day] = adDate.split('-').map(Number);
+  const { year, month, day } = splitDate(adDate);
   return localizeDigits(`${day} ${AD_MONTH_NAMES[language][month - 1]} ${year}`, language);
+}
+
+// Printed Nepali calendars give the Gregorian dates in English, so these two take no language.
+
+const getShortAdMonthName = (month) => AD_MONTH_NAMES.en[month - 1].slice(0, 3);
+
+/** Formats the day of a YYYY-MM-DD date as "7", or as "Jan 1" when it starts a month. */
+export function formatAdDay(adDate) {
+  const { month, day } = splitDate(adDate);
+  return day === 1 ? `${getShortAdMonthName(month)} 1` : String(day);
+}
+
+/** Formats the months of two YYYY-MM-DD dates as "Dec 2026 – Jan 2027". */
+export function formatAdMonthRange(startDate, endDate) {
+  return [startDate, endDate]
+    .map(splitDate)
+    .map(({ year, month }) => `${getShortAdMonthName(month)} ${year}`)
+    .join(' – ');
 }

@@ -1,0 +1,50 @@
+import { recordAudit } from '../audit.js';
+import { ConflictError, NotFoundError } from '../errors.js';
+import { runInTransaction } from '../transaction.js';
+import { assertBsDateExists } from './corrections.js';
+import { EVENT_FIELDS } from './years.js';
+
+const DUPLICATE_MESSAGE = 'This day already has an event with this name.';
+
+/** Uses an event's only name for both languages. */
+export function fillMissingName({ nameEn, nameNe, ...fields }) {
+  return { ...fields, nameEn: nameEn ?? nameNe, nameNe: nameNe ?? nameEn };
+}
+
+/** Runs `write(calendarEventModel)` with its audit entry, and returns the written event. */
+async function writeEvent(services, { actor, action }, write) {
+  try {
+    return await runInTransaction(services, async (transaction) => {
+      const event = await write(transaction.db.calendarEvent);
+      const label = `${event.nameEn}, ${event.bsDate}`;
+      await recordAudit(transaction, { actor, action, targetId: event.id, label });
+      return event;
+    });
+  } catch (error) {
+    // Prisma's codes for a missing record and for a unique constraint violation.
+    if (error.code === 'P2025') throw new NotFoundError('Event');
+    if (error.code === 'P2002')
+      throw new ConflictError('duplicate_event', DUPLICATE_MESSAGE, { nameEn: DUPLICATE_MESSAGE });
+    throw error;
+  }
+}
+
+export async function createEvent(services, { actor, fields }) {
+  await assertBsDateExists(services, fields);
+  return writeEvent(services, { actor, action: 'event.create' }, (model) =>
+    model.create({ data: fillMissingName(fields), select: EVENT_FIELDS }),
+  );
+}
+
+export async function updateEvent(services, { actor, id, fields }) {
+  await assertBsDateExists(services, fields);
+  return writeEvent(services, { actor, action: 'event.update' }, (model) =>
+    model.update({ where: { id }, data: fillMissingName(fields), select: EVENT_FIELDS }),
+  );
+}
+
+export function deleteEvent(services, { actor, id }) {
+  return writeEvent(services, { actor, action: 'event.delete' }, (model) =>
+    model.delete({ where: { id } }),
+  );
+}
