@@ -98,3 +98,16 @@ export function getCompatibility(pair, overrides = []) {
 }
 
 export const getNote = ({ noteEn, noteNe }, language) => (language === 'ne' ? noteNe : noteEn);
+
+/** Returns the other 11 signs as `{ sign, score }`, most compatible first. */
+export function rankPartners(signA, overrides) {
+  return SIGNS.filter((signB) => signB !== signA)
+    .map((signB) => ({ sign: signB, score: getCompatibility({ signA, signB }, overrides).score }))
+    .sort((first, second) => second.score - first.score);
+}
+
+export function getVerdict(score) {
+  if (score >= 75) return 'strong';
+  if (score >= 50) return 'good';
+  return score >= 30 ? 'fair' : 'weak';
+}

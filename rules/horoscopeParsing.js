@@ -20,10 +20,10 @@ const SIGN_PATTERNS = {
 // Any numbering or symbol, a word, and an optional "राशि". Typists use the visarga (ः) as a colon.
 const LEADING_NAME =
   /^\P{L}*((?:(?!ः|रा[शस][िी])[\p{L}\p{M}])+)(?: *(?:रा[शस][िी]|rashi)(?=ः|[^\p{L}\p{M}]|$))?/iu;
-const HEADING_END = /^ *([:ः：\t|,;/(–—।-]|$)/;
-const LEADING_SEPARATORS = /^[ :ः：|,;/–—।-]+/;
+const HEADING_END = /^ *([ः:：\t|,;/(–—।-]|$)/;
+const LEADING_SEPARATORS = /^[ः :：|,;/–—।-]+/;
 const LEADING_PARENTHESES = /^\([^)]{0,80}\)/;
-const LEADING_SYLLABLES = /^([\u0904-\u0939][\u093e-\u094c]?([, ]+|$|(?=[:ः]))){6,}/;
+const LEADING_SYLLABLES = /^([\u0904-\u0939][\u093e-\u094c]?([, ]+|$|(?=[ः:]))){6,}/;
 const INVISIBLE_OR_MARKUP = /[\u200b\ufeff*]/g;
 const LANGUAGE_CELL = /^(ne|en|nepali|english|नेपाली)$/i;
 

@@ -35,6 +35,13 @@ export const holidayScopeSchema = z.enum(HOLIDAY_SCOPES);
 export const eventNameSchema = allowBlank(createTextSchema({ max: 120 }));
 export const tithiNumberSchema = allowBlank(createIntegerSchema({ min: 1, max: TITHI_COUNT }));
 
+/** The fields of the date converter. `convertDateParts` checks that the date exists. */
+export const datePartsSchema = z.object({
+  year: createIntegerSchema({ min: 1000, max: 9999 }),
+  month: createIntegerSchema({ min: 0, max: 99 }),
+  day: createIntegerSchema({ min: 0, max: 99 }),
+});
+
 export const calendarQuerySchema = z.object({
   month: allowBlank(bsMonthSchema),
   language: allowBlank(languageSchema),

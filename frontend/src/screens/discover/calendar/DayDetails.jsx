@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { getEventName, HOLIDAY_SCOPE_NAMES } from '@sarsarti/rules/calendar.js';
+import { formatAdDate, formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
+import { formatTithi } from '@sarsarti/rules/tithi.js';
+import Typography from '../../../components/Typography.jsx';
+import { useLocale } from '../../../i18n/useLocale.js';
+import { createStyleHook } from '../../../theme/theme.js';
+import { formatWeekday } from './calendarLabels.js';
+
+/** `isLoaded` is false while the day's events are unknown, which is not the same as having none. */
+export default function DayDetails({ day, isLoaded }) {
+  const styles = useStyles();
+  const { t, language } = useLocale();
+  const bsDate = formatBsDate(splitDate(day.bsDate), language);
+  return (
+    <View testID="day-details" aria-live="polite" style={styles.panel}>
+      <Typography variant="caption" color="muted">
+        {`${formatWeekday(day.adDate, language)}, ${bsDate} · ${formatAdDate(day.adDate, 'en')}`}
+      </Typography>
+      {day.events.map((event) => (
+        <View key={event.id}>
+          <Typography variant="subtitle">{getEventName(event, language)}</Typography>
+          {event.isHoliday && (
+            <Typography variant="label" color="red">
+              {t('calendar.publicHoliday')} · {HOLIDAY_SCOPE_NAMES[event.scope][language]}
+            </Typography>
+          )}
+        </View>
+      ))}
+      {day.isWeeklyDayOff && (
+        <Typography variant="label" color="red">
+          {t('calendar.weeklyDayOff')}
+        </Typography>
+      )}
+      {isLoaded && !day.isHoliday && day.events.length === 0 && (
+        <Typography variant="label">{t('calendar.noEvents')}</Typography>
+      )}
+      {day.tithi !== null && (
+        <Typography variant="label" color="secondary">
+          {formatTithi(day.tithi, language)}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radii }) => ({
+  panel: {
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    gap: 2,
+    borderRadius: radii.medium,
+    backgroundColor: colors.fill,
+  },
+}));
