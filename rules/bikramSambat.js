@@ -6,7 +6,7 @@ import { addDays, countDaysBetween } from './nepalTime.js';
 const DEFAULT_MONTH_LENGTHS = Object.fromEntries(
   Object.entries(dateConfigMap).map(([year, months]) => [year, Object.values(months)]),
 );
-const TABLE_YEARS = Object.keys(DEFAULT_MONTH_LENGTHS).map(Number);
+export const TABLE_YEARS = Object.keys(DEFAULT_MONTH_LENGTHS).map(Number);
 
 export const FIRST_BS_YEAR = Math.min(...TABLE_YEARS);
 export const LAST_BS_YEAR = Math.max(...TABLE_YEARS);

@@ -1,4 +1,5 @@
 // Month and weekday names and the date formats of both languages.
+import { getWeekday } from './nepalTime.js';
 import { localizeDigits } from './numbers.js';
 
 const splitNames = (names) => names.split(' ');
@@ -36,6 +37,10 @@ export function splitDate(date) {
 /** Joins the parts of a date of either calendar into YYYY-MM-DD. */
 export function joinDate({ year, month, day }) {
   return [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+export function formatWeekday(adDate, language) {
+  return WEEKDAY_NAMES[language][getWeekday(adDate)];
 }
 
 /** Formats a BS month as "Poush 2083". */

@@ -46,7 +46,7 @@ export default function CalendarScreen() {
 
   function selectMonth(bsMonth) {
     if (bsMonth) selectDate(convertBsToAd({ ...bsMonth, day: 1 }, corrections));
-    else showToast(describeCalendarRange(corrections));
+    else showToast(describeCalendarRange(corrections), { tone: 'error' });
   }
 
   const stepMonth = (step) => selectMonth(addBsMonths(bsDate, step));

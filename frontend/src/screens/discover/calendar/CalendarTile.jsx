@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { getEventName } from '@sarsarti/rules/calendar.js';
-import { formatAdDate, formatBsMonth } from '@sarsarti/rules/dateFormats.js';
+import { formatAdDate, formatBsMonth, formatWeekday } from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
@@ -10,7 +10,6 @@ import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsToday, useUpcomingHolidays } from '../../../state/calendar.js';
 import { useToday } from '../../../state/clock.js';
 import { createStyleHook } from '../../../theme/theme.js';
-import { formatWeekday } from './calendarLabels.js';
 
 function describeHoliday(holiday, { t, language }) {
   // "Prithvi Jayanti / National Unity Day" is too long for the tile.

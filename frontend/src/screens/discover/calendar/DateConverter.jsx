@@ -2,7 +2,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { convertDateParts } from '@sarsarti/rules/calendar.js';
-import { formatAdDate, formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
+import {
+  formatAdDate,
+  formatBsDate,
+  splitDate,
+  formatWeekday,
+} from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import { datePartsSchema } from '@sarsarti/rules/schemas/calendar.js';
 import ActionButton from '../../../components/ActionButton.jsx';
@@ -13,7 +18,7 @@ import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsCorrections } from '../../../state/calendar.js';
 import { createStyleHook } from '../../../theme/theme.js';
-import { describeCalendarRange, formatWeekday } from './calendarLabels.js';
+import { describeCalendarRange } from './calendarLabels.js';
 import ProvisionalNotice from './ProvisionalNotice.jsx';
 
 const CALENDARS = ['bs', 'ad'];

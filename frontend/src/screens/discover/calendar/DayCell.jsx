@@ -1,12 +1,17 @@
 import { View } from 'react-native';
 import { getEventName } from '@sarsarti/rules/calendar.js';
-import { formatAdDate, formatAdDay, formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
+import {
+  formatAdDate,
+  formatAdDay,
+  formatBsDate,
+  splitDate,
+  formatWeekday,
+} from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import Touchable from '../../../components/Touchable.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
-import { formatWeekday } from './calendarLabels.js';
 
 // Seven columns leave no room for larger text.
 export const MAX_GRID_FONT_SCALE = 1.3;

@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 import { getEventName, HOLIDAY_SCOPE_NAMES } from '@sarsarti/rules/calendar.js';
-import { formatAdDate, formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
+import {
+  formatAdDate,
+  formatBsDate,
+  splitDate,
+  formatWeekday,
+} from '@sarsarti/rules/dateFormats.js';
 import { formatTithi } from '@sarsarti/rules/tithi.js';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook } from '../../../theme/theme.js';
-import { formatWeekday } from './calendarLabels.js';
 
 /** `isLoaded` is false while the day's events are unknown, which is not the same as having none. */
 export default function DayDetails({ day, isLoaded }) {

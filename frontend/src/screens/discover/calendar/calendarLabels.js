@@ -4,12 +4,9 @@ import {
   getMonthLengths,
   LAST_BS_YEAR,
 } from '@sarsarti/rules/bikramSambat.js';
-import { formatAdDate, WEEKDAY_NAMES } from '@sarsarti/rules/dateFormats.js';
-import { getWeekday } from '@sarsarti/rules/nepalTime.js';
+import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import i18n from '../../../i18n/index.js';
-
-export const formatWeekday = (adDate, language) => WEEKDAY_NAMES[language][getWeekday(adDate)];
 
 export function describeCalendarRange(corrections) {
   const { language } = i18n;

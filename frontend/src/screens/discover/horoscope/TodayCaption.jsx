@@ -1,9 +1,8 @@
-import { formatAdDate, formatBsDate } from '@sarsarti/rules/dateFormats.js';
+import { formatAdDate, formatBsDate, formatWeekday } from '@sarsarti/rules/dateFormats.js';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsToday } from '../../../state/calendar.js';
 import { useToday } from '../../../state/clock.js';
-import { formatWeekday } from '../calendar/calendarLabels.js';
 
 export default function TodayCaption() {
   const { language } = useLocale();

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Button, Tabs } from '@mantine/core';
+import { mdiCalendarAlertOutline } from '@mdi/js';
+import { convertAdToBs, FIRST_BS_YEAR, LAST_BS_YEAR } from '@sarsarti/rules/bikramSambat.js';
+import DeskPage from '../../components/DeskPage.jsx';
+import QueryContent from '../../components/QueryContent.jsx';
+import StatusMessage from '../../components/StatusMessage.jsx';
+import { useCalendarIndex } from '../../state/calendar.js';
+import { getToday } from '../../state/clock.js';
+import { useDeskDate } from '../../state/deskDate.js';
+import CalendarImport from './CalendarImport.jsx';
+import DaysOffEditor from './DaysOffEditor.jsx';
+import MonthEditor from './MonthEditor.jsx';
+import MonthLengthsEditor from './MonthLengthsEditor.jsx';
+
+function CalendarTabs({ index }) {
+  const [date, setDate] = useDeskDate();
+  const [tab, setTab] = useState('events');
+  const bsDate = convertAdToBs(date, index.corrections);
+  if (!bsDate) {
+    return (
+      <StatusMessage
+        icon={mdiCalendarAlertOutline}
+        title={`${date} is outside the calendar`}
+        message={`It covers ${FIRST_BS_YEAR} to ${LAST_BS_YEAR} BS.`}
+      >
+        <Button onClick={() => setDate(getToday())}>Go to today</Button>
+      </StatusMessage>
+    );
+  }
+  return (
+    <Tabs value={tab} onChange={setTab}>
+      <Tabs.List mb="md">
+        <Tabs.Tab value="events">Events and tithi</Tabs.Tab>
+        <Tabs.Tab value="daysOff">Weekly days off</Tabs.Tab>
+        <Tabs.Tab value="monthLengths">Month lengths</Tabs.Tab>
+        <Tabs.Tab value="import">Import</Tabs.Tab>
+      </Tabs.List>
+      <Tabs.Panel value="events">
+        <MonthEditor
+          index={index}
+          bsDate={bsDate}
+          onDateChange={setDate}
+          onConfirmYear={() => setTab('monthLengths')}
+        />
+      </Tabs.Panel>
+      <Tabs.Panel value="daysOff">
+        <DaysOffEditor rules={index.dayOffRules} corrections={index.corrections} />
+      </Tabs.Panel>
+      <Tabs.Panel value="monthLengths">
+        <MonthLengthsEditor
+          key={bsDate.year}
+          initialYear={bsDate.year}
+          corrections={index.corrections}
+        />
+      </Tabs.Panel>
+      <Tabs.Panel value="import">
+        <CalendarImport />
+      </Tabs.Panel>
+    </Tabs>
+  );
+}
+
+export default function CalendarScreen() {
+  return (
+    <DeskPage title="Calendar" description="Changes reach readers without an app update.">
+      <QueryContent query={useCalendarIndex()}>
+        {(index) => <CalendarTabs index={index} />}
+      </QueryContent>
+    </DeskPage>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import {
+  ActionIcon,
+  Button,
+  Group,
+  Modal,
+  NativeSelect,
+  Paper,
+  Stack,
+  Text,
+  Title,
+} from '@mantine/core';
+import { mdiDeleteOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
+import {
+  formatAdDate,
+  formatBsDate,
+  formatWeekday,
+  splitDate,
+} from '@sarsarti/rules/dateFormats.js';
+import { formatTithi, TITHI_COUNT } from '@sarsarti/rules/tithi.js';
+import Icon from '../../components/Icon.jsx';
+import { useDeleteEvent, useSaveTithi } from '../../state/calendar.js';
+import { confirmDeletion } from './confirmDeletion.js';
+import EventForm from './EventForm.jsx';
+import { describeEventKind } from './eventLabels.js';
+
+const NEW_EVENT = { nameEn: '', nameNe: '', scope: 'national', isHoliday: false };
+const TITHI_OPTIONS = [
+  { value: '', label: 'Not published' },
+  ...Array.from({ length: TITHI_COUNT }, (_, index) => ({
+    value: String(index + 1),
+    label: `${index + 1}. ${formatTithi(index + 1, 'en')}`,
+  })),
+];
+
+function EventRow({ event, onEdit }) {
+  const deleteEvent = useDeleteEvent();
+  return (
+    <Group gap={4} align="start" wrap="nowrap">
+      <Stack gap={0} flex={1} style={{ overflowWrap: 'anywhere' }}>
+        <Text fw={700}>{event.nameEn}</Text>
+        {event.nameNe !== event.nameEn && <Text lang="ne">{event.nameNe}</Text>}
+        <Text size="xs" c={event.isHoliday ? 'red' : 'dimmed'}>
+          {describeEventKind(event)}
+        </Text>
+      </Stack>
+      <ActionIcon variant="subtle" size="lg" aria-label={`Edit ${event.nameEn}`} onClick={onEdit}>
+        <Icon path={mdiPencilOutline} />
+      </ActionIcon>
+      <ActionIcon
+        variant="subtle"
+        size="lg"
+        color="red"
+        aria-label={`Delete ${event.nameEn}`}
+        onClick={() => confirmDeletion(event.nameEn, () => deleteEvent.mutate(event.id))}
+      >
+        <Icon path={mdiDeleteOutline} />
+      </ActionIcon>
+    </Group>
+  );
+}
+
+function TithiSelect({ day }) {
+  const saveTithi = useSaveTithi();
+  return (
+    <NativeSelect
+      label="Tithi"
+      data={TITHI_OPTIONS}
+      value={saveTithi.isPending ? saveTithi.variables.number : (day.tithi ?? '')}
+      onChange={(event) => saveTithi.mutate({ bsDate: day.bsDate, number: event.target.value })}
+    />
+  );
+}
+
+export default function DayEditor({ day }) {
+  const [editedEvent, setEditedEvent] = useState(null);
+  const closeForm = () => setEditedEvent(null);
+  return (
+    <Paper p="md">
+      <Stack>
+        <div>
+          <Title order={2}>{formatBsDate(splitDate(day.bsDate), 'en')}</Title>
+          <Text size="sm" c="dimmed">
+            {formatWeekday(day.adDate, 'en')}, {formatAdDate(day.adDate, 'en')}
+          </Text>
+        </div>
+        {day.events.map((event) => (
+          <EventRow key={event.id} event={event} onEdit={() => setEditedEvent(event)} />
+        ))}
+        {day.events.length === 0 && <Text c="secondary">No events on this day.</Text>}
+        <Button
+          leftSection={<Icon path={mdiPlus} />}
+          onClick={() => setEditedEvent({ ...NEW_EVENT, bsDate: day.bsDate })}
+        >
+          Add event
+        </Button>
+        <TithiSelect key={day.bsDate} day={day} />
+      </Stack>
+      <Modal
+        opened={editedEvent !== null}
+        title={editedEvent?.id ? 'Edit event' : 'Add event'}
+        closeOnClickOutside={false}
+        onClose={closeForm}
+      >
+        {editedEvent && <EventForm event={editedEvent} onSaved={closeForm} />}
+      </Modal>
+    </Paper>
+  );
+}

@@ -1,0 +1,27 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  deleteOverride,
+  fetchOverrides,
+  fetchReadings,
+  patchReadings,
+  putOverride,
+} from '../services/api/horoscopes.js';
+import { useDeskMutation } from './deskQueries.js';
+
+export function useReadings(date) {
+  return useQuery({
+    queryKey: ['horoscopes', date],
+    queryFn: () => fetchReadings(date),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export const useOverrides = () =>
+  useQuery({ queryKey: ['compatibility'], queryFn: fetchOverrides });
+
+export const usePublishReadings = () =>
+  useDeskMutation(patchReadings, { successMessage: 'Horoscopes published' });
+export const useSaveOverride = () =>
+  useDeskMutation(putOverride, { successMessage: 'Compatibility saved' });
+export const useDeleteOverride = () =>
+  useDeskMutation(deleteOverride, { successMessage: 'Default restored' });
