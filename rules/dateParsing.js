@@ -29,7 +29,7 @@ const TIME_SUFFIX = /[t\s]\s*\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m)?$/;
 const MIDNIGHT_UTC_SUFFIX = /t00:00:00(\.0+)?(z|\+00:00)$/;
 const BS_ERA = /\bb\.?s\b\.?|[वब]ि\.?\s?सं\.?|साल/;
 const AD_ERA = /\ba\.?d\b\.?|सन्/;
-const FILLER_WORD = /^(st|nd|rd|th|of|गते|.+[बव]ार|(sun|mon|tue|wed|thu|fri|sat)[a-z]*)$/;
+const FILLER_WORD = /^(st|nd|rd|th|of|साल|गते|.+[बव]ार|(sun|mon|tue|wed|thu|fri|sat)[a-z]*)$/;
 
 const FORMAT_HINT = 'Write it as 2083-09-23, 23 Poush 2083 or 2027-01-07.';
 

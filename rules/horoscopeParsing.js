@@ -45,10 +45,13 @@ export function findSign(text) {
 
 /** Removes what columns print between a sign and its reading: separators and name syllables. */
 function stripHeadingDetails(text) {
-  return [LEADING_SEPARATORS, LEADING_PARENTHESES, LEADING_SYLLABLES, LEADING_SEPARATORS].reduce(
-    (remainder, pattern) => remainder.replace(pattern, '').trim(),
-    text,
-  );
+  return [
+    LEADING_SEPARATORS,
+    LEADING_PARENTHESES,
+    LEADING_SYLLABLES,
+    LEADING_PARENTHESES,
+    LEADING_SEPARATORS,
+  ].reduce((remainder, pattern) => remainder.replace(pattern, '').trim(), text);
 }
 
 function matchHeading(line) {
