@@ -7,7 +7,7 @@ import {
   splitIntoWeeks,
 } from './calendar.js';
 import { splitDate } from './dateFormats.js';
-import { formatTithi } from './tithi.js';
+import { findTithi, formatTithi } from './tithi.js';
 
 test('Poush 2083 starts under Wednesday', () => {
   const [firstWeek] = splitIntoWeeks(buildMonthDays({ year: 2083, month: 9 }, {}));
@@ -52,4 +52,15 @@ test('a tithi is named by its fortnight', () => {
     [1, 15, 16, 29, 30].map((number) => formatTithi(number, 'en')),
     ['Shukla Pratipada', 'Purnima', 'Krishna Pratipada', 'Krishna Chaturdashi', 'Aunsi'],
   );
+});
+
+test('a tithi is found by its number or its name', () => {
+  assert.deepEqual(
+    ['16.0', '१६', 'krishna pratipada', 'कृष्ण प्रतिपदा'].map(findTithi),
+    [16, 16, 16, 16],
+  );
+});
+
+test('a tithi name without its fortnight is not guessed', () => {
+  assert.equal(findTithi('Pratipada'), null);
 });

@@ -1,6 +1,8 @@
 // Names of the lunar days: 1 to 15 are the waxing fortnight and 16 to 30 the waning one.
+import { toAsciiDigits } from './numbers.js';
 
 export const TITHI_COUNT = 30;
+export const TITHI_NUMBERS = Array.from({ length: TITHI_COUNT }, (_, index) => index + 1);
 const FULL_MOON = 15;
 
 const NAMES = {
@@ -25,4 +27,14 @@ export function formatTithi(number, language) {
   if (number === FULL_MOON) return fullMoon;
   if (number === TITHI_COUNT) return newMoon;
   return `${number < FULL_MOON ? waxing : waning} ${days.split(' ')[(number - 1) % FULL_MOON]}`;
+}
+
+/** Returns the tithi that `text` gives by number or by its name in either language, or null. */
+export function findTithi(text) {
+  const isMatch = (number) =>
+    Number(toAsciiDigits(text)) === number ||
+    Object.keys(NAMES).some(
+      (language) => formatTithi(number, language).toLowerCase() === text.toLowerCase(),
+    );
+  return TITHI_NUMBERS.find(isMatch) ?? null;
 }

@@ -34,7 +34,6 @@ const bsDateSchema = createBsTextSchema(/^\d{4}-\d\d-\d\d$/, '2083-09-23');
 
 export const holidayScopeSchema = z.enum(HOLIDAY_SCOPES);
 export const eventNameSchema = allowBlank(createTextSchema({ max: 120 }));
-export const tithiNumberSchema = allowBlank(createIntegerSchema({ min: 1, max: TITHI_COUNT }));
 
 /** The fields of the date converter. `convertDateParts` checks that the date exists. */
 export const datePartsSchema = z.object({
@@ -66,7 +65,9 @@ export const eventRequestSchema = z
     withMessages({ en: 'Enter the name in at least one language.' }, ['nameNe']),
   );
 
-export const tithiRequestSchema = z.object({ number: tithiNumberSchema });
+export const tithiRequestSchema = z.object({
+  number: allowBlank(createIntegerSchema({ min: 1, max: TITHI_COUNT })),
+});
 
 export const dayOffRuleRequestSchema = z.object({
   weekdays: z

@@ -78,7 +78,7 @@ test.describe('Calendar in the app', () => {
 
 test.describe('Calendar desk', () => {
   test('a new holiday reaches the app', async ({ server, openNewsroom, openApp }) => {
-    const desk = await openDeskTab({ server, openNewsroom }, 'Events and tithi');
+    const desk = await openDeskTab({ server, openNewsroom }, 'Events');
     await clickButton(desk, '24 Poush 2083');
     await clickButton(desk, 'Add event');
     await desk.getByLabel('Name in English').fill('Valley Day');
@@ -94,7 +94,7 @@ test.describe('Calendar desk', () => {
   });
 
   test('a tithi reaches the app', async ({ server, openNewsroom, openApp }) => {
-    const desk = await openDeskTab({ server, openNewsroom }, 'Events and tithi');
+    const desk = await openDeskTab({ server, openNewsroom }, 'Events');
     await desk.getByRole('combobox', { name: 'Tithi' }).selectOption('30');
     await expect(desk.getByText('Tithi saved')).toBeVisible();
 
@@ -102,7 +102,7 @@ test.describe('Calendar desk', () => {
   });
 
   test('new weekly days off apply from their date', async ({ server, openNewsroom, openApp }) => {
-    const desk = await openDeskTab({ server, openNewsroom }, 'Weekly days off');
+    const desk = await openDeskTab({ server, openNewsroom }, 'Days off');
     await desk.getByRole('textbox', { name: 'From' }).fill('२० पुस २०८३');
     await desk.getByLabel('Friday').check();
     await clickButton(desk, 'Save days off');

@@ -40,11 +40,15 @@ function useCalendarYear(year) {
   const entries = useQuery({ ...createYearQuery(year), enabled: isPublished });
   return {
     calendar: { ...index.data, ...(isPublished && entries.data) },
-    status: getLoadStatus(isPublished ? entries : index),
+    status:
+      index.data && !isPublished ? 'unpublished' : getLoadStatus(isPublished ? entries : index),
   };
 }
 
-/** `days` needs no download. `status` is that of their events: 'loaded', 'loading' or 'error'. */
+/**
+ * `days` needs no download. `status` is that of their events: 'loaded', 'loading', 'error' or
+ * 'unpublished'.
+ */
 export function useCalendarMonth(bsMonth) {
   const { calendar, status } = useCalendarYear(bsMonth.year);
   const days = buildMonthDays(bsMonth, calendar);

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { HOLIDAY_SCOPE_NAMES } from '@sarsarti/rules/calendar.js';
 import { joinDate } from '@sarsarti/rules/dateFormats.js';
-import { eventNameSchema, tithiNumberSchema } from '@sarsarti/rules/schemas/calendar.js';
+import { eventNameSchema } from '@sarsarti/rules/schemas/calendar.js';
 import { allowBlank, dateSchema } from '@sarsarti/rules/schemas/common.js';
+import { withMessages } from '@sarsarti/rules/schemas/messages.js';
 import { detectLanguage } from '@sarsarti/rules/text.js';
+import { findTithi } from '@sarsarti/rules/tithi.js';
 import { createChoiceCellSchema } from '../imports/cellSchemas.js';
 import { parseSpreadsheet } from '../imports/spreadsheet.js';
 
@@ -40,6 +42,10 @@ const COLUMNS = [
   { name: 'tithi', aliases: ['tithi number', 'तिथि'] },
 ];
 
+const TITHI_MESSAGES = withMessages({
+  en: 'Write a whole number from 1 to 30, or a name with its fortnight, as Shukla Panchami.',
+});
+
 const cellsSchema = z.object({
   date: allowBlank(dateSchema),
   adDate: allowBlank(dateSchema),
@@ -53,7 +59,7 @@ const cellsSchema = z.object({
     [true, ['yes', 'y', 'true', '1', '१', 'हो', 'छ', 'बिदा']],
     [false, ['no', 'n', 'false', '0', '०', 'होइन', 'छैन']],
   ]),
-  tithi: tithiNumberSchema,
+  tithi: allowBlank(z.string().transform(findTithi).refine(Boolean, TITHI_MESSAGES)),
 });
 
 function findRowIssue({ date, adDate, name, nameEn, nameNe, tithi }, corrections) {

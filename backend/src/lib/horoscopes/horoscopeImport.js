@@ -10,7 +10,8 @@ import { removeDuplicates } from '../imports/problems.js';
 import { parseSpreadsheet } from '../imports/spreadsheet.js';
 
 const COLUMNS = [
-  { name: 'date', aliases: ['bs date', 'ad date', 'miti', 'मिति'], isDate: true },
+  // An unrecognized date column would put its readings under the default date.
+  { name: 'date', aliases: ['bs', 'ad'], pattern: /date|miti|मित[िी]|गते|तारिख/i, isDate: true },
   { name: 'sign', aliases: ['rashi', 'zodiac', 'zodiac sign', 'राशि', 'राशी'], isRequired: true },
   { name: 'text', aliases: ['reading', 'horoscope', 'rashifal', 'राशिफल', 'फल'] },
   { name: 'language', aliases: ['lang', 'भाषा'] },

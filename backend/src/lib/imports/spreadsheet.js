@@ -45,8 +45,9 @@ function getDateOptionsByColumn(rows, { columns, corrections }) {
  * Returns `{ items, problems }` for a CSV file or pasted cells. Each item is the output of
  * `rowSchema` plus its `row` number.
  *
- *   columns      [{ name, aliases?, isRequired?, isDate? }]; a header matches a name or an alias
- *                whatever its case, spaces and punctuation, and other columns are ignored
+ *   columns      [{ name, aliases?, pattern?, isRequired?, isDate? }]; a header matches a name or
+ *                an alias whatever its case, spaces and punctuation, or else a `pattern`; other
+ *                columns are ignored
  *   rowSchema    parses `{ [column.name]: text }`; a blank cell is '', an absent column is
  *                undefined, and an `isDate` cell in BS or AD arrives as a Gregorian YYYY-MM-DD
  *   corrections  the BS month lengths that editors confirmed

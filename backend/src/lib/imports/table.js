@@ -31,7 +31,10 @@ function matchColumns(cells, columns) {
       [column.name, ...(column.aliases ?? [])].map((alias) => [toHeaderKey(alias), column]),
     ),
   );
-  return cells.map((cell) => columnsByKey.get(toHeaderKey(cell)));
+  return cells.map(
+    (cell) =>
+      columnsByKey.get(toHeaderKey(cell)) ?? columns.find((column) => column.pattern?.test(cell)),
+  );
 }
 
 /** Returns the delimiter and row index that name the most columns, or null if none names any. */

@@ -13,6 +13,13 @@ import DaysOffEditor from './DaysOffEditor.jsx';
 import MonthEditor from './MonthEditor.jsx';
 import MonthLengthsEditor from './MonthLengthsEditor.jsx';
 
+const TAB_LABELS = {
+  events: 'Events',
+  daysOff: 'Days off',
+  monthLengths: 'Month lengths',
+  import: 'Import',
+};
+
 function CalendarTabs({ index }) {
   const [date, setDate] = useDeskDate();
   const [tab, setTab] = useState('events');
@@ -31,10 +38,11 @@ function CalendarTabs({ index }) {
   return (
     <Tabs value={tab} onChange={setTab}>
       <Tabs.List mb="md">
-        <Tabs.Tab value="events">Events and tithi</Tabs.Tab>
-        <Tabs.Tab value="daysOff">Weekly days off</Tabs.Tab>
-        <Tabs.Tab value="monthLengths">Month lengths</Tabs.Tab>
-        <Tabs.Tab value="import">Import</Tabs.Tab>
+        {Object.entries(TAB_LABELS).map(([value, label]) => (
+          <Tabs.Tab key={value} value={value} px={{ base: 'xs', sm: 'md' }}>
+            {label}
+          </Tabs.Tab>
+        ))}
       </Tabs.List>
       <Tabs.Panel value="events">
         <MonthEditor

@@ -17,7 +17,7 @@ import {
   formatWeekday,
   splitDate,
 } from '@sarsarti/rules/dateFormats.js';
-import { formatTithi, TITHI_COUNT } from '@sarsarti/rules/tithi.js';
+import { formatTithi, TITHI_NUMBERS } from '@sarsarti/rules/tithi.js';
 import Icon from '../../components/Icon.jsx';
 import { useDeleteEvent, useSaveTithi } from '../../state/calendar.js';
 import { confirmDeletion } from './confirmDeletion.js';
@@ -27,9 +27,9 @@ import { describeEventKind } from './eventLabels.js';
 const NEW_EVENT = { nameEn: '', nameNe: '', scope: 'national', isHoliday: false };
 const TITHI_OPTIONS = [
   { value: '', label: 'Not published' },
-  ...Array.from({ length: TITHI_COUNT }, (_, index) => ({
-    value: String(index + 1),
-    label: `${index + 1}. ${formatTithi(index + 1, 'en')}`,
+  ...TITHI_NUMBERS.map((number) => ({
+    value: String(number),
+    label: `${number}. ${formatTithi(number, 'en')}`,
   })),
 ];
 

@@ -91,7 +91,7 @@ export default function DaysOffEditor({ rules, corrections }) {
     <SimpleGrid cols={{ base: 1, md: 2 }}>
       <Paper p="md">
         <Stack>
-          <Title order={2}>History</Title>
+          <Title order={2}>Weekly days off</Title>
           {rules.toReversed().map((rule) => (
             <RuleRow key={rule.startsOn} rule={rule} corrections={corrections} />
           ))}

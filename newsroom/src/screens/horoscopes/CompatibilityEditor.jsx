@@ -57,13 +57,15 @@ export default function CompatibilityEditor({ overrides }) {
         <Textarea
           label="Note in Nepali"
           lang="ne"
-          rows={3}
+          autosize
+          minRows={2}
           error={errors.noteNe?.message}
           {...form.register('noteNe')}
         />
         <Textarea
           label="Note in English"
-          rows={3}
+          autosize
+          minRows={2}
           error={errors.noteEn?.message}
           {...form.register('noteEn')}
         />

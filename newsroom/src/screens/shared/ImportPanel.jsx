@@ -95,7 +95,8 @@ export default function ImportPanel({
           .slice(0, 3)
           .map((cells) => cells.join('\t'))
           .join('\n')}
-        rows={5}
+        rows={4}
+        styles={{ input: { tabSize: 32 } }}
         wrap="off"
         value={pastedText}
         onChange={(event) => changeText(event.target.value)}

@@ -77,8 +77,8 @@ export default function CalendarScreen() {
         onSwipe={stepMonth}
       />
       <ProvisionalNotice year={bsDate.year} />
+      <DayDetails day={selectedDay} status={status} />
       {status === 'error' && <Notice tone="warning">{t('calendar.unavailable')}</Notice>}
-      <DayDetails day={selectedDay} isLoaded={status === 'loaded'} />
       {status === 'loading' && <SkeletonBlock height={120} />}
       <UpcomingHolidays onSelect={selectDate} />
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getEventName } from '@sarsarti/rules/calendar.js';
 import {
   formatAdDate,
@@ -15,6 +15,9 @@ import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
 
 // Seven columns leave no room for larger text.
 export const MAX_GRID_FONT_SCALE = 1.3;
+
+// In a shorter window the rows shrink, so the selected day's events stay visible under six weeks.
+const MIN_TALL_WINDOW_HEIGHT = 720;
 
 function describeDay(day, { isToday, t, language }) {
   return [
@@ -51,6 +54,7 @@ export default function DayCell({ day, isToday, isSelected, onPress }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { t, language } = useLocale();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const colorNames = getColorNames(day, isToday);
   return (
     <Touchable
@@ -59,7 +63,11 @@ export default function DayCell({ day, isToday, isSelected, onPress }) {
       aria-label={describeDay(day, { isToday, t, language })}
       pressedScale={0.9}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: colors[colorNames.background] }]}
+      style={[
+        styles.cell,
+        isTallWindow && styles.tallCell,
+        { backgroundColor: colors[colorNames.background] },
+      ]}
     >
       {isSelected && !isToday && <View style={styles.outline} />}
       <Typography
@@ -85,7 +93,8 @@ export default function DayCell({ day, isToday, isSelected, onPress }) {
 }
 
 const useStyles = createStyleHook(({ colors, radii }) => ({
-  cell: { flex: 1, minHeight: 58, paddingTop: 3, alignItems: 'center', borderRadius: radii.small },
+  cell: { flex: 1, minHeight: 51, alignItems: 'center', borderRadius: radii.small },
+  tallCell: { minHeight: 58, paddingTop: 4 },
   outline: {
     position: 'absolute',
     inset: 0,
@@ -94,5 +103,5 @@ const useStyles = createStyleHook(({ colors, radii }) => ({
     borderColor: colors.accent,
   },
   bsDay: { fontSize: 20, marginBottom: -2 },
-  dot: { width: 5, height: 5, marginBottom: 6, borderRadius: radii.pill },
+  dot: { width: 5, height: 5, marginTop: -1, marginBottom: 4, borderRadius: radii.pill },
 }));

@@ -11,11 +11,14 @@ import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook } from '../../../theme/theme.js';
 
-/** `isLoaded` is false while the day's events are unknown, which is not the same as having none. */
-export default function DayDetails({ day, isLoaded }) {
+/** `status` comes from useCalendarMonth. A day whose events are unknown never says it has none. */
+export default function DayDetails({ day, status }) {
   const styles = useStyles();
   const { t, language } = useLocale();
   const bsDate = formatBsDate(splitDate(day.bsDate), language);
+  const emptyText = { loaded: t('calendar.noEvents'), unpublished: t('calendar.unpublished') }[
+    status
+  ];
   return (
     <View testID="day-details" aria-live="polite" style={styles.panel}>
       <Typography variant="caption" color="muted">
@@ -36,8 +39,8 @@ export default function DayDetails({ day, isLoaded }) {
           {t('calendar.weeklyDayOff')}
         </Typography>
       )}
-      {isLoaded && !day.isHoliday && day.events.length === 0 && (
-        <Typography variant="label">{t('calendar.noEvents')}</Typography>
+      {emptyText && !day.isHoliday && day.events.length === 0 && (
+        <Typography variant="label">{emptyText}</Typography>
       )}
       {day.tithi !== null && (
         <Typography variant="label" color="secondary">

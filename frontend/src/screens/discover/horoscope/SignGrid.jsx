@@ -6,6 +6,14 @@ import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook } from '../../../theme/theme.js';
 import SignEmblem from './SignEmblem.jsx';
 
+const FIRST_LINE_SYLLABLE_COUNT = 5;
+
+function formatSyllableLines(sign) {
+  const syllables = SIGN_DETAILS[sign].syllables.split(' ');
+  const firstLine = syllables.slice(0, FIRST_LINE_SYLLABLE_COUNT).join(' ');
+  return `${firstLine}\n${syllables.slice(FIRST_LINE_SYLLABLE_COUNT).join(' ')}`;
+}
+
 export default function SignGrid({ highlightedSign, hasSyllables, onSelect }) {
   const styles = useStyles();
   const { language } = useLocale();
@@ -28,8 +36,8 @@ export default function SignGrid({ highlightedSign, hasSyllables, onSelect }) {
             </Typography>
           )}
           {hasSyllables && (
-            <Typography variant="caption" color="muted" align="center" style={styles.syllables}>
-              {SIGN_DETAILS[sign].syllables}
+            <Typography variant="caption" color="muted" align="center">
+              {formatSyllableLines(sign)}
             </Typography>
           )}
         </Panel>
@@ -49,5 +57,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   highlighted: { borderColor: colors.accent },
   name: { marginTop: 4 },
-  syllables: { maxWidth: 84 },
 }));
