@@ -1,5 +1,5 @@
 // Recognizes sign names, and splits a pasted horoscope column into readings.
-import { SIGN_DETAILS, SIGNS } from './signs.js';
+import { getReadingKey, SIGN_DETAILS, SIGNS } from './signs.js';
 import { detectLanguage, normalizeText } from './text.js';
 
 const SIGN_PATTERNS = {
@@ -123,7 +123,7 @@ export function parseReadings(text) {
     const readings = readSection(section);
     if (readings.length === 0) problems.add(`${signName} has no reading.`);
     for (const reading of readings) {
-      const key = `${reading.sign}:${reading.language}`;
+      const key = getReadingKey(reading);
       if (readingsByKey.has(key)) problems.add(`${signName} has two readings. The first is used.`);
       else readingsByKey.set(key, reading);
     }

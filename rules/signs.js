@@ -35,3 +35,5 @@ export function selectReading(readings, { sign, language }) {
 }
 
 export const countSigns = (readings) => new Set(readings.map((reading) => reading.sign)).size;
+
+export const getReadingKey = ({ sign, language }) => `${sign}:${language}`;

@@ -93,6 +93,15 @@ test.describe('Calendar desk', () => {
     );
   });
 
+  test('an edited event moves to its new date', async ({ server, openNewsroom }) => {
+    const desk = await openDeskTab({ server, openNewsroom }, 'Events');
+    await clickButton(desk, '10 Poush 2083');
+    await clickButton(desk, 'Edit Christmas Day');
+    await desk.getByLabel('BS date').fill('२०८३-०९-११');
+    await clickButton(desk, 'Save event');
+    await expect(desk.getByRole('button', { name: '11 Poush 2083, Christmas Day' })).toBeVisible();
+  });
+
   test('a tithi reaches the app', async ({ server, openNewsroom, openApp }) => {
     const desk = await openDeskTab({ server, openNewsroom }, 'Events');
     await desk.getByRole('combobox', { name: 'Tithi' }).selectOption('30');

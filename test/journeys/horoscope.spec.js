@@ -93,9 +93,17 @@ test.describe('Horoscope desk', () => {
     const desk = await openDesk({ server, openNewsroom });
     await desk.getByLabel('Paste all 12').fill(PASTED_HOROSCOPES);
     await clickButton(desk, 'Next day');
+    await expect(desk.getByText('24 Poush 2083')).toBeVisible();
     await clickButton(desk, 'Publish');
     await expect(desk.getByText('12 of 12 signs published')).toBeVisible();
     await server.createGuest().get('/horoscope', { sign: 'leo' }).expect(404);
+  });
+
+  test('unpublished text survives a reload', async ({ server, openNewsroom }) => {
+    const desk = await openDesk({ server, openNewsroom });
+    await desk.getByLabel('Leo in English').fill(LEO_READING.text);
+    await desk.reload();
+    await expect(desk.getByLabel('Leo in English')).toHaveValue(LEO_READING.text);
   });
 
   test('published text is not carried to another date', async ({ server, openNewsroom }) => {

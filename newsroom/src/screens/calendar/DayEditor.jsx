@@ -1,16 +1,6 @@
 import { useState } from 'react';
-import {
-  ActionIcon,
-  Button,
-  Group,
-  Modal,
-  NativeSelect,
-  Paper,
-  Stack,
-  Text,
-  Title,
-} from '@mantine/core';
-import { mdiDeleteOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
+import { Button, Group, Modal, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
+import { mdiPlus } from '@mdi/js';
 import {
   formatAdDate,
   formatBsDate,
@@ -18,9 +8,9 @@ import {
   splitDate,
 } from '@sarsarti/rules/dateFormats.js';
 import { formatTithi, TITHI_NUMBERS } from '@sarsarti/rules/tithi.js';
+import DeleteButton from '../../components/DeleteButton.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useDeleteEvent, useSaveTithi } from '../../state/calendar.js';
-import { confirmDeletion } from './confirmDeletion.js';
 import EventForm from './EventForm.jsx';
 import { describeEventKind } from './eventLabels.js';
 
@@ -36,27 +26,26 @@ const TITHI_OPTIONS = [
 function EventRow({ event, onEdit }) {
   const deleteEvent = useDeleteEvent();
   return (
-    <Group gap={4} align="start" wrap="nowrap">
-      <Stack gap={0} flex={1} style={{ overflowWrap: 'anywhere' }}>
+    <Paper p="sm" pb={4} radius="md">
+      <Stack gap={0} style={{ overflowWrap: 'anywhere' }}>
         <Text fw={700}>{event.nameEn}</Text>
         {event.nameNe !== event.nameEn && <Text lang="ne">{event.nameNe}</Text>}
         <Text size="xs" c={event.isHoliday ? 'red' : 'dimmed'}>
           {describeEventKind(event)}
         </Text>
       </Stack>
-      <ActionIcon variant="subtle" size="lg" aria-label={`Edit ${event.nameEn}`} onClick={onEdit}>
-        <Icon path={mdiPencilOutline} />
-      </ActionIcon>
-      <ActionIcon
-        variant="subtle"
-        size="lg"
-        color="red"
-        aria-label={`Delete ${event.nameEn}`}
-        onClick={() => confirmDeletion(event.nameEn, () => deleteEvent.mutate(event.id))}
-      >
-        <Icon path={mdiDeleteOutline} />
-      </ActionIcon>
-    </Group>
+      <Group gap={0} justify="flex-end">
+        <Button variant="subtle" aria-label={`Edit ${event.nameEn}`} onClick={onEdit}>
+          Edit
+        </Button>
+        <DeleteButton
+          question={`Delete ${event.nameEn}?`}
+          consequence="It leaves every reader’s calendar."
+          isLoading={deleteEvent.isPending}
+          onConfirm={() => deleteEvent.mutate(event.id)}
+        />
+      </Group>
+    </Paper>
   );
 }
 

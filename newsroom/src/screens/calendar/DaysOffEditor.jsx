@@ -1,5 +1,4 @@
 import {
-  ActionIcon,
   Button,
   Checkbox,
   Group,
@@ -10,20 +9,17 @@ import {
   TextInput,
   Title,
 } from '@mantine/core';
-import { mdiDeleteOutline } from '@mdi/js';
 import { Controller } from 'react-hook-form';
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { formatAdDate, formatBsDate, WEEKDAY_NAMES } from '@sarsarti/rules/dateFormats.js';
 import { createDayOffRuleFormSchema } from '@sarsarti/rules/schemas/calendar.js';
-import Icon from '../../components/Icon.jsx';
+import DeleteButton from '../../components/DeleteButton.jsx';
 import { useDeleteDayOffRule, useSaveDayOffRule } from '../../state/calendar.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
-import { confirmDeletion } from './confirmDeletion.js';
 
 function RuleRow({ rule: { startsOn, weekdays }, corrections }) {
   const deleteRule = useDeleteDayOffRule();
   const bsDate = convertAdToBs(startsOn, corrections);
-  const name = `the change of ${formatAdDate(startsOn, 'en')}`;
   return (
     <Group justify="space-between" wrap="nowrap">
       <div>
@@ -33,15 +29,12 @@ function RuleRow({ rule: { startsOn, weekdays }, corrections }) {
           {bsDate && ` (${formatBsDate(bsDate, 'en')})`}
         </Text>
       </div>
-      <ActionIcon
-        variant="subtle"
-        size="lg"
-        color="red"
-        aria-label={`Delete ${name}`}
-        onClick={() => confirmDeletion(name, () => deleteRule.mutate(startsOn))}
-      >
-        <Icon path={mdiDeleteOutline} />
-      </ActionIcon>
+      <DeleteButton
+        question={`Delete the change of ${formatAdDate(startsOn, 'en')}?`}
+        consequence="The days off before it apply again."
+        isLoading={deleteRule.isPending}
+        onConfirm={() => deleteRule.mutate(startsOn)}
+      />
     </Group>
   );
 }

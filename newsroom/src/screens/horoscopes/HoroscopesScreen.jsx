@@ -52,13 +52,7 @@ export default function HoroscopesScreen() {
         </Tabs.List>
         <Tabs.Panel value="readings">
           <QueryContent query={readingsQuery}>
-            {({ items }) => (
-              <ReadingsForm
-                date={date}
-                publishedReadings={items}
-                isLoading={readingsQuery.isPlaceholderData}
-              />
-            )}
+            {({ items }) => <ReadingsForm date={date} publishedReadings={items} />}
           </QueryContent>
         </Tabs.Panel>
         <Tabs.Panel value="import">

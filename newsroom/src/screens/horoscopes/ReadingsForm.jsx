@@ -1,34 +1,44 @@
-// The 24 readings of a date. Unpublished text stays in its field when the date changes.
+// The readings of a date. Unpublished edits belong to no date, so text pasted under the wrong one
+// stays in its field when the date changes.
 import { useState } from 'react';
 import { Badge, Button, Grid, Group, Paper, Stack, Text, Textarea } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
-import { Controller } from 'react-hook-form';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
-import { readingsRequestSchema } from '@sarsarti/rules/schemas/horoscope.js';
-import { countSigns, SIGN_DETAILS, SIGNS } from '@sarsarti/rules/signs.js';
+import { readingsRequestSchema, readingTextSchema } from '@sarsarti/rules/schemas/horoscope.js';
+import { getParseOptions } from '@sarsarti/rules/schemas/messages.js';
+import { countSigns, getReadingKey, SIGN_DETAILS, SIGNS } from '@sarsarti/rules/signs.js';
 import { usePublishReadings } from '../../state/horoscopes.js';
-import { useSchemaForm } from '../../utils/useSchemaForm.js';
+import { useUnsavedEdits } from '../../state/unsavedEdits.js';
 import PasteBox from './PasteBox.jsx';
 
 export const LANGUAGE_NAMES = { ne: 'Nepali', en: 'English' };
 
-const getIndex = ({ sign, language }) =>
-  SIGNS.indexOf(sign) * LANGUAGES.length + LANGUAGES.indexOf(language);
-const getFieldName = (reading) => `readings.${getIndex(reading)}.text`;
+const indexReadings = (readings) =>
+  Object.fromEntries(readings.map((reading) => [getReadingKey(reading), reading]));
 
-function toFormValues(publishedReadings) {
-  const readings = SIGNS.flatMap((sign) =>
-    LANGUAGES.map((language) => ({ sign, language, text: '' })),
-  );
-  for (const reading of publishedReadings) readings[getIndex(reading)].text = reading.text;
-  return { readings };
-}
-
-function SignFields({ sign, control }) {
+function SignFields({ sign, readingsByKey, onChange }) {
   const { en, ne } = SIGN_DETAILS[sign];
+
+  function renderField(language) {
+    const text = readingsByKey[getReadingKey({ sign, language })]?.text ?? '';
+    return (
+      <Grid.Col key={language} span={{ base: 12, sm: 5 }}>
+        <Textarea
+          aria-label={`${en} in ${LANGUAGE_NAMES[language]}`}
+          placeholder={LANGUAGE_NAMES[language]}
+          lang={language}
+          autosize
+          value={text}
+          error={readingTextSchema.safeParse(text, getParseOptions('en')).error?.issues[0].message}
+          onChange={(event) => onChange([{ sign, language, text: event.target.value }])}
+        />
+      </Grid.Col>
+    );
+  }
+
   return (
     <Grid gap="xs">
-      <Grid.Col span={{ base: 12, sm: 2 }}>
+      <Grid.Col span={{ base: 12, sm: 2 }} pt={6}>
         <Text fw={700} lang="ne" span mr="xs">
           {ne}
         </Text>
@@ -36,75 +46,62 @@ function SignFields({ sign, control }) {
           {en}
         </Text>
       </Grid.Col>
-      {LANGUAGES.map((language) => (
-        <Grid.Col key={language} span={{ base: 12, sm: 5 }}>
-          <Controller
-            control={control}
-            name={getFieldName({ sign, language })}
-            render={({ field, fieldState }) => (
-              <Textarea
-                aria-label={`${en} in ${LANGUAGE_NAMES[language]}`}
-                placeholder={LANGUAGE_NAMES[language]}
-                lang={language}
-                autosize
-                error={fieldState.error?.message}
-                {...field}
-              />
-            )}
-          />
-        </Grid.Col>
-      ))}
+      {LANGUAGES.map(renderField)}
     </Grid>
   );
 }
 
-export default function ReadingsForm({ date, publishedReadings, isLoading }) {
+export default function ReadingsForm({ date, publishedReadings }) {
   const publishReadings = usePublishReadings();
-  const [publishCount, setPublishCount] = useState(0);
-  const form = useSchemaForm(readingsRequestSchema, {
-    values: toFormValues(publishedReadings),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const hasChanges = Boolean(form.formState.dirtyFields.readings?.some((fields) => fields?.text));
+  const [edits = {}, setEdits, clearEdits] = useUnsavedEdits('horoscopes');
+  const [pasteBoxKey, setPasteBoxKey] = useState(0);
+  const readingsByKey = { ...indexReadings(publishedReadings), ...edits };
+  const request = readingsRequestSchema.safeParse({ readings: Object.values(edits) });
   const signCount = countSigns(publishedReadings);
 
-  function fillFields(readings) {
-    for (const reading of readings)
-      form.setValue(getFieldName(reading), reading.text, { shouldDirty: true });
+  const addEdits = (readings) => setEdits({ ...edits, ...indexReadings(readings) });
+
+  function resetForm() {
+    clearEdits();
+    setPasteBoxKey(pasteBoxKey + 1);
   }
 
-  function clearChanges({ items }) {
-    form.reset(toFormValues(items), { keepDirtyValues: false });
-    setPublishCount(publishCount + 1);
+  function publishEdits() {
+    if (!request.success) return;
+    // Unlike an onSuccess option, the promise also clears the edits after the editor leaves the desk.
+    publishReadings
+      .mutateAsync({ date, ...request.data })
+      .then(resetForm)
+      .catch(console.warn);
   }
-
-  const submit = form.handleSubmit((fields) => {
-    if (hasChanges && !isLoading)
-      publishReadings.mutate({ date, ...fields }, { onSuccess: clearChanges });
-  });
 
   return (
-    <Stack component="form" onSubmit={submit} onKeyDown={getHotkeyHandler([['mod+Enter', submit]])}>
-      <PasteBox key={publishCount} onChange={fillFields} />
+    <Stack onKeyDown={getHotkeyHandler([['mod+Enter', publishEdits]])}>
+      <PasteBox key={pasteBoxKey} onChange={addEdits} />
       <Paper p="md">
         <Stack gap="sm">
           {SIGNS.map((sign) => (
-            <SignFields key={sign} sign={sign} control={form.control} />
+            <SignFields key={sign} sign={sign} readingsByKey={readingsByKey} onChange={addEdits} />
           ))}
         </Stack>
       </Paper>
-      <Paper p="sm" pos="sticky" bottom={8} shadow="md">
-        <Group gap="xs">
+      <Paper p="sm" pos="sticky" bottom={0} shadow="md">
+        <Group gap="xs" justify="flex-end">
           <Badge color={signCount === SIGNS.length ? 'green' : 'flame'} mr="auto">
             {signCount} of {SIGNS.length} signs published
           </Badge>
+          {Object.keys(edits).length > 0 && (
+            <Button variant="subtle" onClick={resetForm}>
+              Discard changes
+            </Button>
+          )}
           <Text size="xs" c="dimmed" visibleFrom="sm">
             Ctrl + Enter
           </Text>
           <Button
-            type="submit"
-            disabled={!hasChanges}
-            loading={isLoading || publishReadings.isPending}
+            disabled={!request.success}
+            loading={publishReadings.isPending}
+            onClick={publishEdits}
           >
             Publish
           </Button>
