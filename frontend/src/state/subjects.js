@@ -4,9 +4,10 @@
  * - `stores`: persisted stores to load at launch.
  * - `start()`: runs once, after the stores are loaded. It must not wait for the network.
  * - `sync()`: exchanges data with the server. Runs at launch, on return to the foreground, on
- *   reconnection, after sign-in and before sign-out.
+ *   reconnection, after sign-in and sign-out, and before a sign-out with unsent changes.
  * - `hasUnsentChanges()`: whether signing out now would lose the member's work.
- * - `clearMemberData()`: removes the member's data from the device.
+ * - `clearMemberData()`: removes the member's data from the device. It is called just before the
+ *   session is cleared; `getMember()` is already null if the token was rejected.
  *
  * The list is explicit because Metro loads modules lazily, so a module cannot register itself.
  */

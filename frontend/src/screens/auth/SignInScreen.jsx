@@ -26,8 +26,10 @@ function useResumeRequestedAction() {
 
 export default function SignInScreen({ navigation }) {
   const member = useMember();
+  const [expiredUser] = useState(useStoredUser.getState().user);
+  const [hasSwitchedToGuest, setHasSwitchedToGuest] = useState(false);
   const [step, setStep] = useState('address');
-  const [address, setAddress] = useState(useStoredUser.getState().user?.address ?? '');
+  const [address, setAddress] = useState(expiredUser?.address ?? '');
   const [termsAcceptedAt, setTermsAcceptedAt] = useState(null);
   useResumeRequestedAction();
 
@@ -35,10 +37,14 @@ export default function SignInScreen({ navigation }) {
   if (needsName && step !== 'name') setStep('name');
   if (!member && step === 'name') setStep('address');
 
-  const isComplete = member !== null && !needsName;
+  const isComplete = hasSwitchedToGuest || (member !== null && !needsName);
+  const hasReaderChanged = expiredUser !== null && expiredUser.id !== member?.id;
   useEffect(() => {
-    if (isComplete) navigation.goBack();
-  }, [isComplete, navigation]);
+    if (!isComplete) return;
+    // The screens underneath, such as a half-filled form, belong to the previous member.
+    if (hasReaderChanged) navigation.popToTop();
+    else navigation.goBack();
+  }, [isComplete, hasReaderChanged, navigation]);
 
   function handleCodeSent(recipientAddress) {
     setAddress(recipientAddress);
@@ -65,7 +71,7 @@ export default function SignInScreen({ navigation }) {
         />
       )}
       {step === 'name' && <NameStep />}
-      {isSessionExpired() && <GuestSwitchGuard />}
+      {isSessionExpired() && <GuestSwitchGuard onSwitched={() => setHasSwitchedToGuest(true)} />}
     </>
   );
 }
