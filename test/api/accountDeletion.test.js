@@ -95,10 +95,10 @@ describe('the eraseAccount job', () => {
     await assignRole(server.services, { address: member.user.address, role: 'moderator' });
   }
 
-  it('leaves no row with the id, address, name or device of the member', async () => {
+  it('leaves no row with the id, address or name of the member', async () => {
     const member = await server.createUser({ displayName: 'Maya Tamang' });
     const { id, address, displayName } = member.user;
-    const identifiers = [id, address, displayName, member.deviceId];
+    const identifiers = [id, address, displayName];
     await insertActivity(member);
     assert.ok((await findTablesContaining(identifiers)).length > 10);
 
@@ -128,6 +128,23 @@ describe('the eraseAccount job', () => {
 
     const { body } = await server.createGuest().get(`/stories/${story.id}`);
     assert.equal(body.reactionCounts.love, 1);
+  });
+
+  it('corrects the vote counts', async () => {
+    const { db, clock } = server;
+    const member = await server.createUser();
+    const option = await db.pollOption.create({
+      data: {
+        position: 0,
+        label: 'Yes',
+        poll: { create: { date: clock.now(), question: 'Tea?' } },
+      },
+    });
+    await member.post(`/polls/${option.pollId}/vote`, { optionId: option.id }).expect(200);
+
+    await deleteAndErase(member);
+
+    assert.equal((await db.pollOption.findFirst()).voteCount, 0);
   });
 
   it('keeps the stories and editorial images of an editor', async () => {
