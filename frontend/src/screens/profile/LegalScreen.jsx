@@ -3,6 +3,7 @@ import { localizeLegalDocument } from '@sarsarti/rules/legal/documents.js';
 import { PRIVACY_POLICY } from '@sarsarti/rules/legal/privacy.js';
 import { TERMS } from '@sarsarti/rules/legal/terms.js';
 import BulletList from '../../components/account/BulletList.jsx';
+import TextLink from '../../components/account/TextLink.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useServerConfig } from '../../state/serverConfig.js';
@@ -11,7 +12,7 @@ import Screen from '../shared/Screen.jsx';
 
 const DOCUMENTS_BY_ROUTE = { Terms: TERMS, Privacy: PRIVACY_POLICY };
 
-export default function LegalScreen({ route }) {
+export default function LegalScreen({ route, navigation }) {
   const styles = useStyles();
   const { language } = useLocale();
   const publisher = useServerConfig()?.publisher;
@@ -19,6 +20,7 @@ export default function LegalScreen({ route }) {
     DOCUMENTS_BY_ROUTE[route.name],
     { language, publisher },
   );
+  const otherRouteName = route.name === 'Terms' ? 'Privacy' : 'Terms';
 
   return (
     <Screen title={title} isScrollable>
@@ -39,6 +41,10 @@ export default function LegalScreen({ route }) {
       <Typography variant="caption" color="muted">
         {updatedLabel}
       </Typography>
+      <TextLink
+        label={DOCUMENTS_BY_ROUTE[otherRouteName][language].title}
+        onPress={() => navigation.replace(otherRouteName)}
+      />
     </Screen>
   );
 }
