@@ -75,3 +75,6 @@ export const storyIdsQuerySchema = z.object({
 
 export const reactionRequestSchema = z.object({ type: z.enum(REACTION_TYPES).nullable() });
 export const reactionSchema = storySchema.pick({ reactionCounts: true, myReaction: true });
+
+/** Whether `story` is about a person, as a condolence or congratulations post is. */
+export const isTribute = (story) => ['condolence', 'congratulations'].includes(story.postType);

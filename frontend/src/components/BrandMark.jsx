@@ -2,7 +2,11 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { BRAND_MARK } from '@sarsarti/rules/tokens.js';
 import { useAppTheme } from '../theme/theme.js';
 
-export default function BrandMark({ size = BRAND_MARK.size }) {
+export default function BrandMark({
+  size = BRAND_MARK.size,
+  color = 'accent',
+  chevronColor = 'onAccent',
+}) {
   const { colors } = useAppTheme();
   return (
     <Svg
@@ -15,12 +19,12 @@ export default function BrandMark({ size = BRAND_MARK.size }) {
         width={BRAND_MARK.size}
         height={BRAND_MARK.size}
         rx={BRAND_MARK.cornerRadius}
-        fill={colors.accent}
+        fill={colors[color]}
       />
       <Path
         d={BRAND_MARK.path}
         fill="none"
-        stroke={colors.onAccent}
+        stroke={colors[chevronColor]}
         strokeWidth={BRAND_MARK.strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -2,7 +2,9 @@ import Picture from '../Picture.jsx';
 import CategoryCover from './CategoryCover.jsx';
 
 /** A story's first image at `uri`, or its category's cover when it has none. */
-export default function StoryPicture({ story, uri, iconSize, style }) {
+export default function StoryPicture({ story, uri, iconSize, style, ...imageProps }) {
   if (!uri) return <CategoryCover category={story.category} iconSize={iconSize} style={style} />;
-  return <Picture uri={uri} placeholder={story.imagePlaceholders[0]} style={style} />;
+  return (
+    <Picture uri={uri} placeholder={story.imagePlaceholders[0]} style={style} {...imageProps} />
+  );
 }

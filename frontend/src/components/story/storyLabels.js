@@ -12,11 +12,13 @@ export function formatCategoryLine(story, t) {
     .join(' · ');
 }
 
-/** "Sarsarti desk · 12 min ago" */
+export function formatSource(story, t) {
+  if (story.kind === 'editorial') return story.sourceName;
+  return t('home.communityByline', { name: story.authorName || t('home.unnamedMember') });
+}
+
+/** "Sarsarti desk · 12 min ago". Without `nowMs`, as on a share card, the time is omitted. */
 export function formatByline(story, nowMs, t) {
-  const source =
-    story.kind === 'community'
-      ? t('home.communityByline', { name: story.authorName || t('home.unnamedMember') })
-      : story.sourceName;
-  return `${source} · ${formatTimeAgo(story.publishedAt, nowMs)}`;
+  const source = formatSource(story, t);
+  return nowMs ? `${source} · ${formatTimeAgo(story.publishedAt, nowMs)}` : source;
 }

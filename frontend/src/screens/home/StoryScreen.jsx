@@ -1,5 +1,6 @@
 // Story detail: the gallery, the whole text, the source link and the action bar.
 import { ScrollView } from 'react-native';
+import { isTribute } from '@sarsarti/rules/schemas/story.js';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
@@ -11,7 +12,6 @@ import StoryArticle from './StoryArticle.jsx';
 import TributeDetail from './TributeDetail.jsx';
 
 const SKELETON_HEIGHTS = [240, 32, 32, 160];
-const TRIBUTE_POST_TYPES = ['condolence', 'congratulations'];
 
 export default function StoryScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -39,11 +39,7 @@ export default function StoryScreen({ navigation, route }) {
         {() => (
           <>
             <ScrollView key={story.id} tabIndex={0}>
-              {TRIBUTE_POST_TYPES.includes(story.postType) ? (
-                <TributeDetail story={story} />
-              ) : (
-                <StoryArticle story={story} />
-              )}
+              {isTribute(story) ? <TributeDetail story={story} /> : <StoryArticle story={story} />}
             </ScrollView>
             <StoryActions key={`actions:${story.id}`} story={story} />
           </>

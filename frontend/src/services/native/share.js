@@ -1,21 +1,24 @@
-import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { downloadToFile } from './download.js';
 
-const DOWNLOAD_PATH = `${CachesDirectoryPath}/sarsarti.jpg`;
+// react-native-share's Android file provider exposes only the internal cache directory, whereas
+// view-shot may write its own temporary file to the external one.
+const SHARED_IMAGE_PATH = `${CachesDirectoryPath}/sarsarti.jpg`;
+const SHARED_IMAGE_URI = `file://${SHARED_IMAGE_PATH}`;
 
 export const share = {
   /** Renders a view to a JPEG file and returns its URI. */
   async captureView(view) {
-    const location = await captureRef(view, { format: 'jpg', quality: 0.9, result: 'tmpfile' });
-    // view-shot returns a URI on Android and a bare path on iOS.
-    return location.startsWith('file://') ? location : `file://${location}`;
+    const base64 = await captureRef(view, { format: 'jpg', quality: 0.9, result: 'base64' });
+    await writeFile(SHARED_IMAGE_PATH, base64, 'base64');
+    return SHARED_IMAGE_URI;
   },
   /** Returns the local URI of the JPEG at `url`. */
   async downloadImage(url) {
-    await downloadToFile(url, DOWNLOAD_PATH);
-    return `file://${DOWNLOAD_PATH}`;
+    await downloadToFile(url, SHARED_IMAGE_PATH);
+    return SHARED_IMAGE_URI;
   },
   /** Resolves when the system share sheet closes, whether or not something was shared. */
   openSheet: ({ imageUri, message }) =>
