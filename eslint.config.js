@@ -98,7 +98,7 @@ export default [
     },
   },
   {
-    files: ['{backend,dev,test,bench}/**', '**/*.config.js', 'frontend/scripts/**'],
+    files: ['{backend,dev,test,bench}/**', '**/*.{config,test}.js', 'frontend/scripts/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -38,3 +38,7 @@ export async function goOffline(page) {
 }
 
 export const goOnline = (page) => page.context().setOffline(false);
+
+export async function advanceCards(page, count) {
+  for (let step = 0; step < count; step += 1) await page.keyboard.press('ArrowDown');
+}

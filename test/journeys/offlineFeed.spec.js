@@ -1,0 +1,84 @@
+import { updateStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
+import {
+  advanceCards,
+  getCurrentPage,
+  getCurrentTitle,
+  getReaction,
+  goOffline,
+  goOnline,
+} from '../support/browser/app.js';
+import { expect, test } from '../support/browser/fixtures.js';
+import { insertEditorialImage, insertStories, insertStory } from '../support/stories.js';
+
+const OFFLINE_BANNER = 'Offline — showing saved content';
+
+const countCachedImages = (page) =>
+  page.evaluate(async () => (await (await caches.open('offline-images')).keys()).length);
+const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test('50 cards and their images open after an offline relaunch', async ({ server, openApp }) => {
+  await insertStories(server, 50, { mediaIds: [await insertEditorialImage(server)] });
+  const page = await openApp();
+  for (const cardNumber of [1, 20, 39]) {
+    await expect(page.getByText(`Story ${cardNumber + 2}`, { exact: true })).toBeAttached();
+    await advanceCards(page, 19);
+  }
+  await expect.poll(() => countCachedImages(page)).toBe(1);
+
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await advanceCards(page, 49);
+  await expect(getCurrentTitle(page)).toHaveText('Story 50');
+  await expect(getCurrentPage(page).locator('img[src^="blob:"]')).toBeAttached();
+});
+
+test('reacting is disabled while offline', async ({ server, openApp }) => {
+  await insertStory(server);
+  const page = await openApp({ member: await server.createUser() });
+  await expect(getReaction(page, 'Like')).toBeEnabled();
+  await goOffline(page);
+  await expect(getReaction(page, 'Like')).toBeDisabled();
+});
+
+test('reconnecting keeps the reader on their card', async ({ server, openApp }) => {
+  await insertStories(server, 5);
+  const page = await openApp();
+  await expect(getCurrentTitle(page)).toHaveText('Story 1');
+  await goOffline(page);
+  await page.reload();
+  await expect(getCurrentTitle(page)).toHaveText('Story 1');
+  await advanceCards(page, 2);
+
+  await insertStories(server, 25, { title: 'Published meanwhile' });
+  await goOnline(page);
+  await expect(page.getByRole('button', { name: 'New stories' })).toBeVisible();
+  await expect(getCurrentTitle(page)).toHaveText('Story 3');
+});
+
+test('a captive portal counts as offline until the server answers again', async ({
+  server,
+  openApp,
+}) => {
+  await insertStories(server, 1);
+  const page = await openApp();
+  await expect(getCurrentTitle(page)).toHaveText('Story 1');
+  await page.route(`${server.url}/**`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Log in to Wi-Fi</h1>' }),
+  );
+  await page.reload();
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await expect(getCurrentTitle(page)).toHaveText('Story 1');
+
+  await page.unrouteAll();
+  await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
+});
+
+test('a withdrawn story is erased from the device', async ({ server, openApp }) => {
+  const { id } = await insertStory(server, { title: 'Published in error' });
+  const page = await openApp();
+  await expect.poll(() => readStorage(page)).toContain('Published in error');
+  await updateStoryRecord(server.services, id, { status: 'withdrawn' });
+  await page.reload();
+  await expect.poll(() => readStorage(page)).not.toContain('Published in error');
+});
