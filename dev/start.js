@@ -44,7 +44,10 @@ const newsroomUrl = `${serverUrl}/newsroom/`;
 const server = await startServer(services, { host: '127.0.0.1' });
 const jobRunner = await startJobRunner(services);
 const demoMatch = startDemoMatch(services);
-const preview = await startPreview({ serverUrl, newsroomUrl, standIns: ['adSlot'] }, mailbox);
+const preview = await startPreview(
+  { serverUrl, newsroomUrl, standIns: ['adSlot', 'push'] },
+  mailbox,
+);
 
 console.log(`
   App       ${preview.url}

@@ -1,3 +1,4 @@
+import { createLocalPushService } from './localPushService.js';
 import { createPlaceholderAdSlot } from './placeholderAdSlot.jsx';
 import { createSocketStandIn } from './socket.js';
 
@@ -5,6 +6,7 @@ import { createSocketStandIn } from './socket.js';
 const STAND_IN_FACTORIES = {
   adSlot: createPlaceholderAdSlot,
   createSocket: createSocketStandIn,
+  push: createLocalPushService,
 };
 
 export function createStandIns(serviceNames) {

@@ -48,7 +48,7 @@ export default function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
-      <NotificationBannerHost />
+      {isReady && <NotificationBannerHost />}
     </NavigationContainer>
   );
 }

@@ -1,11 +1,12 @@
 // The reader's settings for this device. Change one with `usePreferences.setState`.
 import { z } from 'zod';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
+import { THEME_OPTIONS } from '@sarsarti/rules/schemas/notification.js';
 import i18n from '../i18n/index.js';
 import { platform } from '../services/platform.js';
 import { createPersistedStore } from './persistedStore.js';
 
-export const THEME_OPTIONS = ['light', 'dark', 'system'];
+export { THEME_OPTIONS };
 export const STORY_LANGUAGE_OPTIONS = [...LANGUAGES, 'both'];
 
 export const usePreferences = createPersistedStore(

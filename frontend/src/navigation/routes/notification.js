@@ -1,1 +1,5 @@
-export const notificationRoutes = [];
+import InboxScreen from '../../screens/notifications/InboxScreen.jsx';
+
+export const notificationRoutes = [
+  { name: 'Inbox', component: InboxScreen, path: 'notifications' },
+];
