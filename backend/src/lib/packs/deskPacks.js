@@ -3,6 +3,7 @@ import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { recordAudit } from '../audit.js';
 import { toDateColumn } from '../dateColumns.js';
 import { ValidationError } from '../errors.js';
+import { announcePack } from '../notifications/announcements.js';
 import { findVisibleStoriesByIds } from '../stories/visibleStories.js';
 import { findPackStoryIds, getPackStatus, runWithPackLock, writePack } from './packRecords.js';
 import { suggestStoryIds } from './suggestions.js';
@@ -47,6 +48,8 @@ export async function publishPack(services, { actor, date, storyIds }) {
       targetId: date,
       label: `${date}, ${storyIds.length} stories`,
     });
+    const isToday = date === toNepalDate(services.clock.now());
+    if (isToday) await announcePack(transaction, { date, storyIds });
   });
   return getDeskPack(services, { date });
 }

@@ -1,5 +1,6 @@
 // The moment at which an editorial story first reaches readers.
 import { recordAudit } from '../audit.js';
+import { announceBreakingNews } from '../notifications/announcements.js';
 import { runInTransaction } from '../transaction.js';
 import { updateStoryRecord } from './storyRecords.js';
 
@@ -14,6 +15,7 @@ export async function handleFirstPublication(services, { actor, story }) {
     targetId: story.id,
     label: story.title,
   });
+  if (story.isBreaking) await announceBreakingNews(services, story);
 }
 
 /** Returns whether a story was due. */

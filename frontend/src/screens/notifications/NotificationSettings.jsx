@@ -24,7 +24,7 @@ export default function NotificationSettings() {
             key={topic}
             icon={TOPIC_BADGES[topic].icon}
             label={t(`notifications.topics.${topic}`)}
-            value={topics.includes(topic)}
+            isOn={topics.includes(topic)}
             onChange={(isEnabled) => setTopicEnabled(topic, isEnabled)}
           />
         ))}
