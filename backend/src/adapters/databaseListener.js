@@ -1,6 +1,6 @@
 // Receives PostgreSQL notifications on a dedicated connection, and restores it when it is lost.
 import { EventEmitter } from 'node:events';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as delay, setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import pg from 'pg';
 
 const RECONNECT_DELAY_MS = 500;
@@ -8,20 +8,27 @@ const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 5000;
 
 /**
- * Emits each notification under its channel's name, with the payload. Emits "disconnect" when the
- * connection is lost: notifications are missed from then until `isConnected` is true again.
+ * Emits each notification under its channel's name, with the payload. Notifications are missed
+ * between a "disconnect" event and the next "connect" event.
  */
 export class DatabaseListener extends EventEmitter {
-  isConnected = false;
   #databaseUrl;
   #logger;
   #stopController = new AbortController();
   #loop;
+  /** `{ client, failureController }` while listening, otherwise null. */
+  #connection = null;
+  #lastFlush = Promise.resolve();
+  #isFlushQueued = false;
 
   constructor({ databaseUrl }, logger) {
     super();
     this.#databaseUrl = databaseUrl;
     this.#logger = logger;
+  }
+
+  get isConnected() {
+    return this.#connection !== null;
   }
 
   /** Resolves after the first connection attempt, whether or not it succeeded. */
@@ -35,6 +42,33 @@ export class DatabaseListener extends EventEmitter {
   async stop() {
     this.#stopController.abort();
     await this.#loop;
+  }
+
+  /**
+   * Resolves to true once every notification committed before the call has been emitted, or to
+   * false if there is no connection. It relies on PostgreSQL delivering pending notifications
+   * before it completes a query. Concurrent callers share one round trip.
+   */
+  flush() {
+    if (!this.#isFlushQueued) {
+      this.#isFlushQueued = true;
+      this.#lastFlush = this.#lastFlush.then(() => this.#sendEmptyQuery());
+    }
+    return this.#lastFlush;
+  }
+
+  async #sendEmptyQuery() {
+    await yieldToEventLoop();
+    this.#isFlushQueued = false;
+    const connection = this.#connection;
+    if (!connection) return false;
+    try {
+      await connection.client.query(';');
+      return true;
+    } catch (error) {
+      connection.failureController.abort(error);
+      return false;
+    }
   }
 
   async #listenUntilStopped(channels) {
@@ -63,14 +97,14 @@ export class DatabaseListener extends EventEmitter {
     try {
       await client.connect();
       for (const channel of channels) await client.query(`LISTEN ${channel}`);
-      this.isConnected = true;
+      this.#connection = { client, failureController };
       this.emit('connect');
       for (;;) {
         await delay(PROBE_INTERVAL_MS, null, { signal });
-        await client.query('SELECT 1');
+        await this.flush();
       }
     } finally {
-      this.isConnected = false;
+      this.#connection = null;
       this.emit('disconnect');
       await client.end();
     }

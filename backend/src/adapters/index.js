@@ -1,4 +1,5 @@
 import { createSecretKey } from 'node:crypto';
+import { FeedCache } from '../lib/stories/feedCache.js';
 import { systemClock } from './clock.js';
 import { connectDatabase } from './database.js';
 import { createFetcher } from './fetcher.js';
@@ -17,6 +18,7 @@ import { createRateLimiter } from './rateLimiter.js';
 export function createAdapters(settings, overrides = {}) {
   const logger = overrides.logger ?? createLogger();
   const { db, pool, close } = connectDatabase(settings, logger);
+  const databaseListener = new DatabaseListener(settings, logger);
   return {
     settings,
     logger,
@@ -24,7 +26,8 @@ export function createAdapters(settings, overrides = {}) {
     pool,
     close,
     clock: systemClock,
-    databaseListener: new DatabaseListener(settings, logger),
+    databaseListener,
+    feedCache: new FeedCache(databaseListener),
     secretKey: createSecretKey(settings.appSecret, 'utf8'),
     fetcher: createFetcher(settings),
     mailer: createMailer(settings),

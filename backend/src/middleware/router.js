@@ -9,6 +9,7 @@
 //   contentType           for a non-JSON route, whose `handle` writes to `response` itself
 //   handle                (services, { viewer, deviceId, params, query, body, file, ... }) => result
 import { Router } from 'express';
+import { JsonPayload } from '../lib/jsonPayload.js';
 import { parseInput } from '../lib/validation.js';
 import { enforcePermission, enforceWriteLimit, identifyCaller, PERMISSIONS } from './access.js';
 import { readJsonBody, readUploadedFile } from './requestBody.js';
@@ -21,6 +22,13 @@ async function readInput(route, { request, response, viewer }) {
     body: body && parseInput(body, await readJsonBody(request, response)),
     file: getMaxFileBytes && (await readUploadedFile(request, response, getMaxFileBytes(viewer))),
   };
+}
+
+function sendPayload(request, response, payload) {
+  const acceptsGzip = request.acceptsEncodings('gzip', 'identity') === 'gzip';
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  if (acceptsGzip) response.setHeader('Content-Encoding', 'gzip');
+  response.end(acceptsGzip ? payload.gzipBuffer : payload.buffer);
 }
 
 function createHandler(route, services) {
@@ -39,7 +47,8 @@ function createHandler(route, services) {
       ...(await readInput(route, context)),
     });
     if (route.contentType) return;
-    if (route.response) response.status(route.status ?? 200).json(result);
+    if (result instanceof JsonPayload) sendPayload(request, response, result);
+    else if (route.response) response.status(route.status ?? 200).json(result);
     else response.status(204).end();
   };
 }

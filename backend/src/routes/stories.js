@@ -10,7 +10,8 @@ import {
   storySchema,
 } from '@sarsarti/rules/schemas/story.js';
 import { toSinglePage } from '../lib/pagination.js';
-import { countNewStories, getFeedPage } from '../lib/stories/feed.js';
+import { getFeedPayload } from '../lib/stories/cachedFeed.js';
+import { countNewStories } from '../lib/stories/feed.js';
 import { setReaction } from '../lib/stories/reactions.js';
 import { findVisibleStoriesByIds, getVisibleStory } from '../lib/stories/visibleStories.js';
 
@@ -22,7 +23,7 @@ export const storyRoutes = [
     permission: 'public',
     query: feedQuerySchema,
     response: storyListSchema,
-    handle: (services, { viewer, query }) => getFeedPage(services, { viewer, ...query }),
+    handle: (services, { viewer, query }) => getFeedPayload(services, { viewer, query }),
   },
   {
     method: 'get',

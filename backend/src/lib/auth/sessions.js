@@ -1,6 +1,7 @@
 // A token is a JWT that names a Session row, so deleting the row revokes the token at once.
 import jwt from 'jsonwebtoken';
 import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+import { createBatchLoader } from '../batchLoader.js';
 import { ApiError } from '../errors.js';
 
 const MEMBER_SESSION_DAYS = 180;
@@ -28,15 +29,21 @@ function readSessionId({ secretKey }, token) {
   }
 }
 
-/** Returns the viewer `{ id, role, status, sessionId }` that `token` identifies. */
-export async function authenticateToken(services, token) {
-  const [viewer] = await services.db.$queryRaw`
+const loadViewer = createBatchLoader(async ({ db, clock }, sessionIds) => {
+  const viewers = await db.$queryRaw`
     SELECT account.id, account.role, account.status, session.id AS "sessionId"
     FROM "Session" session
     JOIN "User" account ON account.id = session."userId"
-    WHERE session.id = ${readSessionId(services, token)}
-      AND session."expiresAt" > ${services.clock.now()}
+    WHERE session.id = ANY(${sessionIds}::text[])
+      AND session."expiresAt" > ${clock.now()}
       AND account."deletedAt" IS NULL`;
+  const viewersBySessionId = new Map(viewers.map((viewer) => [viewer.sessionId, viewer]));
+  return sessionIds.map((sessionId) => viewersBySessionId.get(sessionId));
+});
+
+/** Returns the viewer `{ id, role, status, sessionId }` that `token` identifies. */
+export async function authenticateToken(services, token) {
+  const viewer = await loadViewer(services, readSessionId(services, token));
   if (!viewer) throw new InvalidTokenError();
   return viewer;
 }

@@ -7,7 +7,7 @@ import { buildVisibilityFilter, serializeReactionCounts } from './visibleStories
 const { sql } = Prisma;
 
 /** Sets the viewer's reaction, or removes it when `type` is null. */
-export async function setReaction({ db, clock }, { viewer, storyId, type }) {
+export async function setReaction({ db, clock, feedCache }, { viewer, storyId, type }) {
   const writeReaction = type
     ? sql`INSERT INTO "Reaction" ("userId", "storyId", type, "createdAt")
         SELECT ${viewer.id}, id, ${type}::"ReactionType", ${clock.now()} FROM visible
@@ -20,6 +20,7 @@ export async function setReaction({ db, clock }, { viewer, storyId, type }) {
     ), written AS (${writeReaction})
     SELECT id FROM visible`;
   if (!story) throw new NotFoundError('Story');
+  feedCache.markCountsStale(storyId);
 
   const [counts] = await db.$queryRaw`SELECT * FROM "ReactionCount" WHERE "storyId" = ${storyId}`;
   return { reactionCounts: serializeReactionCounts(counts), myReaction: type };

@@ -9,11 +9,15 @@ const { sql, empty } = Prisma;
 
 export const NEWEST_FIRST = sql`story."publishedAt" DESC, story.id DESC`;
 
+export function buildBlockCondition(blockerId, authorId) {
+  return sql`EXISTS (
+    SELECT FROM "Block" WHERE "blockerId" = ${blockerId} AND "blockedId" = ${authorId})`;
+}
+
 /** An SQL condition on a "Story" row aliased `story`. `viewer` is null for a guest. */
 export function buildVisibilityFilter(viewer) {
   const blockFilter = viewer
-    ? sql`AND NOT EXISTS (
-        SELECT FROM "Block" WHERE "blockerId" = ${viewer.id} AND "blockedId" = story."authorId")`
+    ? sql`AND NOT ${buildBlockCondition(viewer.id, sql`story."authorId"`)}`
     : empty;
   return sql`story.status = 'published'
     AND (SELECT "deletedAt" FROM "User" WHERE id = story."authorId") IS NULL
