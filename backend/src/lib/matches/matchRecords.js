@@ -2,6 +2,7 @@
 import { Prisma } from '@prisma/client';
 import { NotFoundError } from '../errors.js';
 import { publishLiveMessage } from '../liveMessages.js';
+import { announceMatchStatus } from '../notifications/announcements.js';
 import { runInTransaction } from '../transaction.js';
 import { recordAudit } from '../audit.js';
 
@@ -45,6 +46,10 @@ export async function saveMatch(transaction, previousRow, changes) {
   const row = await transaction.db.match.update({ where: { id: previousRow.id }, data });
   const match = serializeMatch(row);
   await publishLiveMessage(transaction, 'matches', match);
+  // An imported match was played long ago, so its result is not news.
+  if (row.status !== previousRow.status && row.source === 'newsroom') {
+    await announceMatchStatus(transaction, match);
+  }
   return match;
 }
 
