@@ -43,16 +43,14 @@ function ShortcutButton({ label, shortcut, disabled, onClick, ...buttonProps }) 
       px="sm"
       flex="auto"
       aria-keyshortcuts={shortcut}
-      rightSection={
-        <Kbd aria-hidden visibleFrom="sm">
-          {shortcut}
-        </Kbd>
-      }
       disabled={disabled}
       onClick={onClick}
       {...buttonProps}
     >
       {label}
+      <Kbd aria-hidden ml="xs" visibleFrom="sm">
+        {shortcut}
+      </Kbd>
     </Button>
   );
 }

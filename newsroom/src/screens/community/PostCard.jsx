@@ -1,5 +1,6 @@
 // A post in the design that readers see, with its whole text and its uncropped photo.
 import { Image, Paper, Stack, Text, Title } from '@mantine/core';
+import { upperFirst } from '@mantine/hooks';
 import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { getRenditionUrl } from '@sarsarti/rules/images.js';
 import { getStoryContent } from '@sarsarti/rules/schemas/post.js';
@@ -13,9 +14,8 @@ const DESIGNS = {
 
 function formatHeading({ type, fields, category }) {
   if (type === 'condolence') return 'In loving memory';
-  return type === 'brief_news'
-    ? `Member’s post · ${category}`
-    : `Congratulations · ${fields.occasion}`;
+  if (type === 'congratulations') return `Congratulations · ${upperFirst(fields.occasion)}`;
+  return `${upperFirst(category)} · Member’s post`;
 }
 
 function formatMemorialDetails({ age, place, dateOfPassing }) {

@@ -1,5 +1,5 @@
 // What a moderator weighs: the author's history, the automatic checks and the readers' reports.
-import { Badge, Divider, Group, Paper, ScrollArea, Stack, Text } from '@mantine/core';
+import { Badge, Divider, Group, Paper, Stack, Text } from '@mantine/core';
 import { FLAG_BADGES, getStatusBadge, REASON_LABELS } from './labels.js';
 import MemberSummary from './MemberSummary.jsx';
 
@@ -42,11 +42,11 @@ export default function PostFindings({ post }) {
         {post.reports.length > 0 && (
           <>
             <Divider label={`Reports (${post.reports.length})`} labelPosition="left" />
-            <ScrollArea.Autosize mah={140} type="auto" viewportProps={{ tabIndex: 0 }}>
+            <Stack gap={2} mah={140} tabIndex={0} style={{ overflowY: 'auto' }} pb={4}>
               {post.reports.map((report) => (
                 <ReportLine key={report.id} report={report} />
               ))}
-            </ScrollArea.Autosize>
+            </Stack>
           </>
         )}
       </Stack>

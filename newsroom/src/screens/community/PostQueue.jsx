@@ -2,7 +2,7 @@
 import { Badge, Grid, Group, NavLink, ScrollArea, Stack, Text } from '@mantine/core';
 import { useInterval } from '@mantine/hooks';
 import { mdiCheckAll } from '@mdi/js';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getStoryContent } from '@sarsarti/rules/schemas/post.js';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
@@ -57,6 +57,18 @@ function useSelectedIndex(posts) {
   return [index, selectIndex];
 }
 
+/** Shows each newly selected post from its top. Returns the ref for the list's viewport. */
+function useScrollToSelection(postId) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    const list = listRef.current;
+    const item = list.querySelector('[aria-current="true"]');
+    list.scrollTo({ top: item.offsetTop - list.clientHeight / 2 });
+    window.scrollTo({ top: 0 });
+  }, [postId]);
+  return listRef;
+}
+
 function PostReview({ posts }) {
   const [selectedIndex, selectIndex] = useSelectedIndex(posts);
   useShortcuts([
@@ -64,10 +76,11 @@ function PostReview({ posts }) {
     ['k', () => selectIndex(selectedIndex - 1)],
   ]);
   const post = posts[selectedIndex];
+  const listRef = useScrollToSelection(post.id);
   return (
     <Grid>
       <Grid.Col span={{ base: 12, lg: 3 }} order={{ base: 3, lg: 0 }}>
-        <ScrollArea.Autosize mah={580} role="group" aria-label="Posts">
+        <ScrollArea.Autosize viewportRef={listRef} mah={580} role="group" aria-label="Posts">
           {posts.map((item, index) => (
             <QueueItem
               key={item.id}

@@ -48,9 +48,10 @@ export const formatJoinDate = (member) =>
   `Joined ${formatAdDate(toNepalDate(member.createdAt), 'en')}`;
 
 export function formatHistory({ history }) {
-  return Object.entries(history)
-    .map(([outcome, count]) => `${count} ${outcome}`)
-    .join(' · ');
+  const parts = Object.entries(history)
+    .filter(([, count]) => count > 0)
+    .map(([outcome, count]) => `${count}\u00a0${outcome}`);
+  return parts.join(' · ') || 'No posts';
 }
 
 export function formatWaitingTime(queuedAt, nowMs) {
