@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import ActionButton from '../../components/ActionButton.jsx';
 import ConfirmSheet from '../../components/ConfirmSheet.jsx';
+import PagedList from '../../components/PagedList.jsx';
 import OwnPostCard from '../../components/post/OwnPostCard.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
@@ -13,7 +11,7 @@ import { useNowMs } from '../../state/clock.js';
 import { openDraft } from '../../state/postDrafts.js';
 import { useDeletePost, useOwnPosts } from '../../state/posts.js';
 import { useMember } from '../../state/session.js';
-import { showErrorToast, showToast } from '../../state/toasts.js';
+import { showToast } from '../../state/toasts.js';
 import { createStyleHook } from '../../theme/theme.js';
 import Screen from '../shared/Screen.jsx';
 import MemberGate from './MemberGate.jsx';
@@ -64,11 +62,6 @@ function OwnPostList() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const query = useOwnPosts();
-  // Separate from the query's own state, so that polling does not show the refresh indicator.
-  const refresh = useMutation({
-    mutationFn: () => query.refetch({ throwOnError: true }),
-    onError: showErrorToast,
-  });
   const emptyState = (
     <StatusMessage
       icon="pencil-outline"
@@ -80,25 +73,14 @@ function OwnPostList() {
       }}
     />
   );
-  const olderPostsButton = (
-    <ActionButton
-      variant="secondary"
-      label={t('community.olderPosts')}
-      isLoading={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  );
 
   return (
     <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-      {(posts) => (
-        <FlatList
-          data={posts}
+      {() => (
+        <PagedList
+          query={query}
           renderItem={({ item }) => <OwnPost post={item} />}
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={query.hasNextPage ? olderPostsButton : null}
           contentContainerStyle={styles.list}
         />
       )}
@@ -118,5 +100,5 @@ export default function MyPostsScreen() {
 }
 
 const useStyles = createStyleHook(({ gutter }) => ({
-  list: { flexGrow: 1, padding: gutter, paddingTop: 4, gap: 12 },
+  list: { padding: gutter, paddingTop: 4, gap: 12 },
 }));

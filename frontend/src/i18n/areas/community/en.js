@@ -83,7 +83,6 @@ export default {
   myPosts: 'My posts',
   noPosts: 'No posts yet',
   createFirstPost: 'Create your first post',
-  olderPosts: 'Show older posts',
   statuses: {
     pending: 'Pending',
     published: 'Published',

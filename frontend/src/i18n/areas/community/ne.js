@@ -83,7 +83,6 @@ export default {
   myPosts: 'मेरा पोस्ट',
   noPosts: 'अहिलेसम्म कुनै पोस्ट छैन',
   createFirstPost: 'पहिलो पोस्ट बनाउनुहोस्',
-  olderPosts: 'पुराना पोस्ट हेर्नुहोस्',
   statuses: {
     pending: 'समीक्षामा',
     published: 'प्रकाशित',
