@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
+const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 const EMAIL_PATTERN = /[^\s<>]+@[^\s<>]+/;
 
 const createUrlSchema = (pattern, example) =>
@@ -16,6 +17,14 @@ const originListSchema = z
     'must be comma-separated URLs such as http://feeds.internal:8080',
   )
   .transform((origins) => origins.map((origin) => new URL(origin).origin));
+
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .refine(
+    (fingerprints) => fingerprints.every((fingerprint) => FINGERPRINT_PATTERN.test(fingerprint)),
+    'must be comma-separated SHA-256 fingerprints, each 32 colon-separated hex bytes',
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgresql://user@host/database'),
@@ -34,6 +43,11 @@ const environmentSchema = z.object({
   ALLOWED_PRIVATE_ORIGINS: originListSchema.default([]),
   PUBLISHER_NAME: z.string().default('Sarsarti'),
   PUBLISHER_EMAIL: z.email('must be an e-mail address').optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(100).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(5).default(0),
@@ -65,6 +79,8 @@ export function parseSettings(environment) {
       name: data.PUBLISHER_NAME,
       email: data.PUBLISHER_EMAIL ?? EMAIL_PATTERN.exec(data.MAIL_FROM)[0],
     },
+    androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
+    appleTeamId: data.APPLE_TEAM_ID,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
   };
