@@ -6,6 +6,8 @@ import { extractWords, getStem } from './words.js';
 
 const { sql } = Prisma;
 
+// Further words are ignored, which bounds the cost of a query.
+const MAX_QUERY_WORDS = 10;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_PHONETIC_PREFIX_LENGTH = 5;
 
@@ -38,7 +40,7 @@ function buildCumulativeQuery(words, tierIndex) {
 
 /** Returns tsqueries in rank order, each wider than the last. Text without words gives none. */
 export function buildTierQueries(text) {
-  const words = extractWords(text);
+  const words = extractWords(text).slice(0, MAX_QUERY_WORDS);
   if (words.length === 0) return [];
   return TIERS.map((tier, tierIndex) => buildCumulativeQuery(words, tierIndex));
 }
