@@ -1,11 +1,11 @@
 import { Button, Group, Image, Modal, Paper, Stack, Text, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { getRenditionUrl } from '@sarsarti/rules/images.js';
-import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { memeTextSchema } from '@sarsarti/rules/schemas/meme.js';
 import DeleteButton from '../../components/DeleteButton.jsx';
+import { getToday } from '../../state/clock.js';
 import { useDeleteMeme, useUpdateMeme } from '../../state/memes.js';
+import { formatTimestamp } from '../../utils/timestampLabels.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 function AltTextForm({ meme, onSaved }) {
@@ -48,7 +48,7 @@ export default function MemeCard({ meme }) {
           bg="var(--fill)"
         />
         <Text size="xs" c="dimmed">
-          {formatAdDate(toNepalDate(meme.publishedAt), 'en')}, {toNepalTime(meme.publishedAt)}
+          Published {formatTimestamp(meme.publishedAt, getToday())}
         </Text>
         <Text size="sm" lineClamp={3}>
           {meme.altText}

@@ -49,7 +49,7 @@ function ImageField({ imageUrl, error, isUploading, onSelect }) {
       <FileButton accept="image/jpeg,image/png" resetRef={resetInputRef} onChange={selectFile}>
         {(buttonProps) => (
           <Button
-            variant="default"
+            variant="outline"
             size="md"
             leftSection={<Icon path={mdiImagePlusOutline} />}
             loading={isUploading}

@@ -1,5 +1,7 @@
 import { Button, Group, Stack, Textarea, TextInput } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
+import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
+import { dateSchema } from '@sarsarti/rules/schemas/common.js';
 import {
   MAX_POLL_OPTIONS,
   MIN_POLL_OPTIONS,
@@ -13,8 +15,10 @@ const OPTION_PRESETS = [
   ['हो', 'होइन', 'थाहा छैन'],
 ];
 
-function describeDate(date) {
-  if (!date || date > getToday()) return 'Opens at the start of that day, Nepal time.';
+function describeDate(input) {
+  const { data: date } = dateSchema.safeParse(input);
+  if (!date) return 'AD, as YYYY-MM-DD.';
+  if (date > getToday()) return `Opens on ${formatAdDate(date, 'en')}, at 00:00 in Nepal.`;
   if (date < getToday()) return 'That day has passed, so nobody can vote.';
   return 'Today: open until midnight, Nepal time.';
 }
@@ -71,7 +75,6 @@ export default function PollForm({ defaultValues, submitLabel, mutation, onSaved
         ))}
       </Group>
       <TextInput
-        type="date"
         label="Date"
         description={describeDate(form.watch('date'))}
         size="md"

@@ -1,13 +1,11 @@
 import { Paper, SimpleGrid, Stack, Title } from '@mantine/core';
 import { useCounter } from '@mantine/hooks';
 import { mdiPoll } from '@mdi/js';
-import { useSearchParams } from 'react-router';
 import { addDays } from '@sarsarti/rules/nepalTime.js';
-import { dateSchema } from '@sarsarti/rules/schemas/common.js';
 import DeskPage from '../../components/DeskPage.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
-import { getToday } from '../../state/clock.js';
+import { useDeskDate } from '../../state/deskDate.js';
 import { useCreatePoll, usePolls } from '../../state/polls.js';
 import PollCard from './PollCard.jsx';
 import PollForm from './PollForm.jsx';
@@ -21,10 +19,9 @@ function findFirstUnusedDate(polls, startDate) {
 
 /** After each save the form starts again on the next day without a poll. */
 function NewPollPanel({ polls }) {
-  const [searchParams] = useSearchParams();
+  const [startDate] = useDeskDate();
   const [savedCount, { increment: incrementSavedCount }] = useCounter();
   const creation = useCreatePoll();
-  const startDate = dateSchema.safeParse(searchParams.get('date')).data ?? getToday();
 
   return (
     <Paper p="md">
