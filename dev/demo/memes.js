@@ -21,7 +21,7 @@ const DEMO_MEMES = [
   {
     illustration: 'rhino',
     scene: 'A large rhino standing in tall grass.',
-    setup: 'Me after a third helping of dal bhat',
+    setup: 'Me after a third helping of dal bhat.',
     punchline: 'Aama: “You have become so thin.”',
   },
   {
