@@ -19,7 +19,7 @@ export default {
     down: 'Down {{amount}}',
     columns: { buy: 'Buy', sell: 'Sell', tola: 'Per tola', tenGrams: '10 g', litre: 'Per litre' },
     units: { tola: 'tola', gram: 'gram', litre: 'litre' },
-    tileSubjects: { forex: '{{name}}, sell', metal: '{{name}}, tola', fuel: '{{name}}, litre' },
+    tileSubjects: { forex: '{{name}}, sell', metal: '{{name}}, tola', fuel: '{{name}}' },
     priceNames: {
       buy: 'Reference buying rate',
       sell: 'Reference selling rate',
@@ -62,7 +62,7 @@ export default {
       litre: 'प्रतिलिटर',
     },
     units: { tola: 'तोला', gram: 'ग्राम', litre: 'लिटर' },
-    tileSubjects: { forex: '{{name}}, बिक्री', metal: '{{name}}, तोला', fuel: '{{name}}, लिटर' },
+    tileSubjects: { forex: '{{name}}, बिक्री', metal: '{{name}}, तोला', fuel: '{{name}}' },
     priceNames: {
       buy: 'सन्दर्भ खरिद दर',
       sell: 'सन्दर्भ बिक्री दर',

@@ -9,7 +9,7 @@ export default function RateCaption({ text, change }) {
   return (
     <View style={styles.line}>
       {Boolean(text) && (
-        <Typography variant="caption" color="muted">
+        <Typography variant="caption" color="muted" style={styles.text}>
           {text}
         </Typography>
       )}
@@ -27,5 +27,6 @@ export default function RateCaption({ text, change }) {
 
 const useStyles = createStyleHook(() => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  text: { flexShrink: 1 },
   change: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));
