@@ -151,8 +151,8 @@ describe('community posts', () => {
     });
   }
 
-  async function findPathsShowingTitle(reader, { storyId, fields }) {
-    const paths = [
+  function listReaderPaths({ storyId, fields }) {
+    return [
       '/feed',
       `/search?q=${encodeURIComponent(fields.title)}`,
       `/stories/${storyId}`,
@@ -160,8 +160,12 @@ describe('community posts', () => {
       `/stories?ids=${storyId}`,
       `/s/${storyId}`,
     ];
+  }
+
+  async function findPathsShowingTitle(reader, post) {
+    const paths = listReaderPaths(post);
     const responses = await Promise.all(paths.map((path) => reader.get(path)));
-    return paths.filter((path, index) => responses[index].text.includes(fields.title));
+    return paths.filter((path, index) => responses[index].text.includes(post.fields.title));
   }
 
   const UNPUBLISH_OPERATIONS = {
@@ -179,7 +183,7 @@ describe('community posts', () => {
       const post = await insertPublishedPost(server, author, {
         fields: { title: `Soon ${state}` },
       });
-      assert.equal((await findPathsShowingTitle(reader, post)).length, 6);
+      assert.deepEqual(await findPathsShowingTitle(reader, post), listReaderPaths(post));
 
       await unpublishPost(post);
       assert.deepEqual(await findPathsShowingTitle(reader, post), []);
