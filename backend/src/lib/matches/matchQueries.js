@@ -27,7 +27,7 @@ export async function getMatchDetail(services, { id, version }) {
   return detailCache.fetch(id, { context: services, forceRefresh: true });
 }
 
-async function findMatchesByStatus({ db }, status) {
+export async function findMatchesByStatus({ db }, status) {
   const rows = await db.match.findMany({
     where: { status },
     omit: { innings: true, setup: true },
