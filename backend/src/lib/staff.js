@@ -1,6 +1,18 @@
+import { STAFF_ROLES } from '@sarsarti/rules/roles.js';
 import { recordAudit } from './audit.js';
-import { ConflictError } from './errors.js';
+import { applyStaffSessionLifetime } from './auth/sessions.js';
+import { ConflictError, NotFoundError } from './errors.js';
+import { toSinglePage } from './pagination.js';
 import { runInTransaction } from './transaction.js';
+
+const STAFF_FILTER = { role: { in: STAFF_ROLES }, deletedAt: null };
+
+function serializeStaffMember({ id, displayName, address, role, termsAcceptedAt }) {
+  return { id, displayName, address, role, hasSignedIn: termsAcceptedAt !== null };
+}
+
+const createAddressConflict = (code, message) =>
+  new ConflictError(code, message, { address: message });
 
 /**
  * Throws if `userId` is the only active admin. Call it inside the transaction that removes the
@@ -18,6 +30,9 @@ export async function assertNotLastAdmin({ db }, userId) {
 export function assignRole(services, { address, role, actor }) {
   return runInTransaction(services, async (transaction) => {
     const existingUser = await transaction.db.user.findUnique({ where: { address } });
+    if (existingUser?.status === 'suspended' && role !== 'member') {
+      throw createAddressConflict('member_suspended', 'Reinstate this suspended member first.');
+    }
     if (existingUser && role !== 'admin') await assertNotLastAdmin(transaction, existingUser.id);
 
     const user = await transaction.db.user.upsert({
@@ -25,12 +40,34 @@ export function assignRole(services, { address, role, actor }) {
       create: { address, role, createdAt: services.clock.now() },
       update: { role },
     });
+    await applyStaffSessionLifetime(transaction, user.id);
     await recordAudit(transaction, {
       actor,
-      action: 'staff.assign',
+      action: role === 'member' ? 'staff.remove' : 'staff.assign',
       targetId: user.id,
       label: role,
     });
     return user;
   });
+}
+
+export async function listStaff({ db }) {
+  const users = await db.user.findMany({ where: STAFF_FILTER, orderBy: { address: 'asc' } });
+  return toSinglePage(users.map(serializeStaffMember));
+}
+
+export async function addStaffMember(services, { actor, address, role }) {
+  const staffMember = await services.db.user.findUnique({ where: { address, ...STAFF_FILTER } });
+  if (staffMember) {
+    const message = `This person is already on the staff, as ${staffMember.role}.`;
+    throw createAddressConflict('already_staff', message);
+  }
+  return serializeStaffMember(await assignRole(services, { actor, address, role }));
+}
+
+/** The role "member" removes the user from the staff. */
+export async function changeStaffRole(services, { actor, id, role }) {
+  const user = await services.db.user.findUnique({ where: { id, ...STAFF_FILTER } });
+  if (!user) throw new NotFoundError('Staff member');
+  return serializeStaffMember(await assignRole(services, { actor, address: user.address, role }));
 }

@@ -13,12 +13,23 @@ export class InvalidTokenError extends ApiError {
   }
 }
 
+const computeExpiry = (clock, dayCount) => new Date(clock.now().getTime() + dayCount * DAY_MS);
+
 /** Returns the token of a new session. */
 export async function createSession({ db, clock, secretKey }, user) {
   const lifetimeDays = user.role === 'member' ? MEMBER_SESSION_DAYS : STAFF_SESSION_DAYS;
-  const expiresAt = new Date(clock.now().getTime() + lifetimeDays * DAY_MS);
+  const expiresAt = computeExpiry(clock, lifetimeDays);
   const session = await db.session.create({ data: { userId: user.id, expiresAt } });
   return jwt.sign({ sid: session.id }, secretKey, { algorithm: 'HS256', noTimestamp: true });
+}
+
+/** Shortens the sessions that `userId` opened as a member to the staff lifetime, from now. */
+export async function applyStaffSessionLifetime({ db, clock }, userId) {
+  const expiresAt = computeExpiry(clock, STAFF_SESSION_DAYS);
+  await db.session.updateMany({
+    where: { userId, expiresAt: { gt: expiresAt } },
+    data: { expiresAt },
+  });
 }
 
 function readSessionId({ secretKey }, token) {
