@@ -1,0 +1,3 @@
+import { sendRequest } from '../httpClient.js';
+
+export const fetchOverview = () => sendRequest('GET', '/desk/today');
