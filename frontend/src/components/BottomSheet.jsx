@@ -23,7 +23,11 @@ export default function BottomSheet({ isOpen, title, onClose, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingTop: insets.top }]}
+      >
         <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

@@ -29,12 +29,16 @@ export default function Screen({
   const isOffline = useIsOffline();
   // Inside a tab there is nothing to go back to, and the tab bar covers the bottom inset.
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
 
+  // The keyboard covers the bottom inset, so the offset keeps it from being added twice.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View
-        style={[styles.fill, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {header ?? (
           <TitleBar
             title={title}
