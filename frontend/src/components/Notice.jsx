@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook, useAppTheme } from '../theme/theme.js';
+import { useAnnouncement } from '../utils/useAnnouncement.js';
 import Icon from './Icon.jsx';
 import Typography from './Typography.jsx';
 
@@ -14,6 +15,7 @@ export default function Notice({ tone = 'info', style, children }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { color, icon } = TONES[tone];
+  useAnnouncement(tone === 'error' && children);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'note'}
