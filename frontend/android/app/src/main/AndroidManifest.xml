@@ -49,15 +49,5 @@
                 <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/s/" />
             </intent-filter>
         </activity>
-
-        <provider
-            android:name="androidx.core.content.FileProvider"
-            android:authorities="${applicationId}.provider"
-            android:exported="false"
-            android:grantUriPermissions="true">
-            <meta-data
-                android:name="android.support.FILE_PROVIDER_PATHS"
-                android:resource="@xml/shared_file_paths" />
-        </provider>
     </application>
 </manifest>
