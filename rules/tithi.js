@@ -31,10 +31,11 @@ export function formatTithi(number, language) {
 
 /** Returns the tithi that `text` gives by number or by its name in either language, or null. */
 export function findTithi(text) {
-  const isMatch = (number) =>
-    Number(toAsciiDigits(text)) === number ||
-    Object.keys(NAMES).some(
-      (language) => formatTithi(number, language).toLowerCase() === text.toLowerCase(),
-    );
-  return TITHI_NUMBERS.find(isMatch) ?? null;
+  const typedNumber = Number(toAsciiDigits(text));
+  if (TITHI_NUMBERS.includes(typedNumber)) return typedNumber;
+
+  const name = text.toLowerCase();
+  const hasName = (number) =>
+    Object.keys(NAMES).some((language) => formatTithi(number, language).toLowerCase() === name);
+  return TITHI_NUMBERS.find(hasName) ?? null;
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { FIRST_BS_YEAR, getMonthLengths, LAST_BS_YEAR, sumLengths } from '../bikramSambat.js';
 import { HOLIDAY_SCOPES } from '../calendar.js';
 import { splitDate } from '../dateFormats.js';
-import { parseDate } from '../dateParsing.js';
 import { TITHI_COUNT } from '../tithi.js';
 import {
   allowBlank,
@@ -75,20 +74,6 @@ export const dayOffRuleRequestSchema = z.object({
     .min(1)
     .max(6),
 });
-
-/** Adds `startsOn`, typed in BS or AD, which parses to a Gregorian YYYY-MM-DD. */
-export function createDayOffRuleFormSchema(corrections) {
-  const startsOn = z
-    .string()
-    .trim()
-    .min(1)
-    .transform((text, context) => {
-      const { date, problem } = parseDate(text, { corrections });
-      if (problem) context.addIssue({ code: 'custom', message: problem });
-      return date;
-    });
-  return dayOffRuleRequestSchema.extend({ startsOn });
-}
 
 export const bsYearRequestSchema = z.object({
   monthLengths: z

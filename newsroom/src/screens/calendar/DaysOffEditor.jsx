@@ -12,7 +12,7 @@ import {
 import { Controller } from 'react-hook-form';
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { formatAdDate, formatBsDate, WEEKDAY_NAMES } from '@sarsarti/rules/dateFormats.js';
-import { createDayOffRuleFormSchema } from '@sarsarti/rules/schemas/calendar.js';
+import { createDayOffRuleFormSchema } from '@sarsarti/rules/schemas/dayOffRuleForm.js';
 import DeleteButton from '../../components/DeleteButton.jsx';
 import { useDeleteDayOffRule, useSaveDayOffRule } from '../../state/calendar.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
