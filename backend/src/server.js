@@ -7,6 +7,7 @@ import express from 'express';
 import { LIVE_NOTIFY_CHANNEL } from './lib/liveMessages.js';
 import { FEED_NOTIFY_CHANNEL } from './lib/stories/feedCache.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errors.js';
+import { serveFonts } from './middleware/fonts.js';
 import { serveNewsroom } from './middleware/newsroom.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createRouter } from './middleware/router.js';
@@ -25,6 +26,7 @@ function createApp(services, routes) {
   app.use(cors({ maxAge: 86_400, exposedHeaders: ['Date', 'Retry-After'] }));
   app.use(compression());
   app.use(createRouter(routes, services));
+  app.use('/fonts', serveFonts());
   app.use('/newsroom', serveNewsroom());
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(services.logger));
