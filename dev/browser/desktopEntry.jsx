@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { PALETTES } from '@sarsarti/rules/tokens.js';
 import { TEST_LOGINS } from '../demo/testLogins.js';
 import './desktop.css';
-import Mailbox from './Mailbox.jsx';
+import MailboxPanel from './MailboxPanel.jsx';
 
 const { newsroomUrl } = window.previewSettings;
 const colorVariables = Object.fromEntries(
@@ -25,7 +25,7 @@ function ServerPanel() {
           </li>
         ))}
       </ul>
-      <Mailbox />
+      <MailboxPanel />
     </>
   );
 }

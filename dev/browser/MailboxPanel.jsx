@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const POLL_INTERVAL_MS = 1000;
 
-export default function Mailbox() {
+export default function MailboxPanel() {
   const [messages, setMessages] = useState([]);
   useEffect(() => {
     async function loadMessages() {
