@@ -46,7 +46,7 @@ const jobRunner = await startJobRunner(services);
 const demoMatch = startDemoMatch(services);
 const preview = await startPreview(
   { serverUrl, newsroomUrl, standIns: ['adSlot', 'push'] },
-  mailbox,
+  { mailbox },
 );
 
 console.log(`

@@ -1,3 +1,4 @@
+import { createInMemoryApi } from './api/adapter.js';
 import { createLocalPushService } from './localPushService.js';
 import { createPlaceholderAdSlot } from './placeholderAdSlot.jsx';
 import { createSocketStandIn } from './socket.js';
@@ -6,6 +7,7 @@ import { createSocketStandIn } from './socket.js';
 const STAND_IN_FACTORIES = {
   adSlot: createPlaceholderAdSlot,
   createSocket: createSocketStandIn,
+  httpAdapter: createInMemoryApi,
   push: createLocalPushService,
 };
 
