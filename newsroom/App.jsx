@@ -18,7 +18,8 @@ export default function App() {
       defaultColorScheme="auto"
     >
       <QueryClientProvider client={queryClient}>
-        <BrowserRouter basename="/newsroom">
+        {/* A transition defers ?date=, so a quick second click would act on the previous date. */}
+        <BrowserRouter basename="/newsroom" useTransitions={false}>
           <ModalsProvider>
             <Notifications position="top-center" limit={3} />
             <NewsroomRoutes />
