@@ -1,16 +1,5 @@
 import { exitWithError } from '../../backend/src/environment.js';
-import { createDatabase, executeSql, getDatabaseUrl } from './postgres.js';
-
-const MISSING_DATABASE_CODE = '3D000';
-
-async function createDatabaseIfMissing(databaseUrl) {
-  try {
-    await executeSql(databaseUrl, 'SELECT 1');
-  } catch (error) {
-    if (error.code !== MISSING_DATABASE_CODE) throw error;
-    await createDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
-  }
-}
+import { createDatabaseIfMissing, getDatabaseUrl } from './postgres.js';
 
 /** Returns the URL of the development database, or exits if PostgreSQL is unreachable. */
 export async function prepareDevDatabase() {

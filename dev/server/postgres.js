@@ -4,6 +4,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const MISSING_DATABASE_CODE = '3D000';
 
 function buildLocalUrl(databaseName) {
   const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username, PGPASSWORD = '' } = process.env;
@@ -44,6 +45,15 @@ export async function createDatabase(databaseName) {
     getDatabaseUrl('postgres'),
     `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`,
   );
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  try {
+    await executeSql(databaseUrl, 'SELECT 1');
+  } catch (error) {
+    if (error.code !== MISSING_DATABASE_CODE) throw error;
+    await createDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  }
 }
 
 export async function dropDatabase(databaseName) {
