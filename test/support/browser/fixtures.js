@@ -2,21 +2,15 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '../testServer.js';
 import { startAppHost } from './appHost.js';
+import {
+  buildAppStorageState,
+  buildNewsroomStorageState,
+  DESKTOP,
+  SMALL_PHONE,
+} from './devices.js';
 
 export { expect };
-
-export const SMALL_PHONE = { width: 360, height: 640 };
-export const LARGE_PHONE = { width: 430, height: 932 };
-export const DESKTOP = { width: 1280, height: 800 };
-
-const serializeStore = (state, version = 1) => JSON.stringify({ state, version });
-
-function buildStorageState(origin, values) {
-  const localStorage = Object.entries(values)
-    .filter(([, value]) => value)
-    .map(([name, value]) => ({ name, value }));
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
+export { DESKTOP, LARGE_PHONE, SMALL_PHONE } from './devices.js';
 
 export const test = baseTest.extend({
   /** The options of startTestServer. Set them with `test.use({ serverOptions })`. */
@@ -72,11 +66,7 @@ export const test = baseTest.extend({
         serverUrl = server.url,
         ...contextOptions
       } = {}) => {
-        const storageState = buildStorageState(appUrl, {
-          sessionToken: member?.token,
-          'store:session': member && serializeStore({ user: member.user }),
-          'store:preferences': preferences && serializeStore(preferences),
-        });
+        const storageState = buildAppStorageState(appUrl, { member, preferences });
         const page = await openPage({ viewport: SMALL_PHONE, storageState, ...contextOptions });
         await page.addInitScript(
           (settings) => {
@@ -93,9 +83,7 @@ export const test = baseTest.extend({
   /** Opens the newsroom as `staff`, a client from `server.createUser({ role })`, or signed out. */
   async openNewsroom({ openPage, server }, provide) {
     await provide(async ({ path = '/', staff, serverUrl = server.url, ...contextOptions } = {}) => {
-      const storageState = buildStorageState(serverUrl, {
-        'newsroom:session': staff && serializeStore({ token: staff.token, user: staff.user }, 0),
-      });
+      const storageState = buildNewsroomStorageState(serverUrl, { staff });
       const page = await openPage({ viewport: DESKTOP, storageState, ...contextOptions });
       await page.goto(`${serverUrl}/newsroom${path}`);
       return page;

@@ -11,7 +11,7 @@ export default function StoryRow({ story, imageUri, nowMs, children, ...touchabl
   const styles = useStyles();
   const { t } = useLocale();
   return (
-    <Touchable pressedScale={0.98} style={styles.row} {...touchableProps}>
+    <Touchable testID="story-row" pressedScale={0.98} style={styles.row} {...touchableProps}>
       <View style={styles.text}>
         <Typography variant="captionStrong" color="accent" numberOfLines={1}>
           {formatCategoryLine(story, t)}

@@ -19,6 +19,7 @@ export default function DiscoverScreen({ navigation }) {
   return (
     <Screen title={t('common.tabs.Discover')} isScrollable>
       <Touchable
+        testID="discover-search"
         pressedScale={0.98}
         onPress={() => navigation.navigate('Search')}
         style={styles.search}
