@@ -115,3 +115,12 @@ test('a relaunch offline shows the last score seen', async ({ openApp }) => {
 
   await expect(page.getByText('10/0 (0.2)')).toBeVisible();
 });
+
+test('a scorecard opened offline still shows the score from the list', async ({ openApp }) => {
+  await createScoredMatch(editor, [4]);
+  const page = await openApp({ path: '/matches' });
+  await expect(page.getByText('4/0 (0.1)')).toBeVisible();
+  await goOffline(page);
+  await page.getByText('4/0 (0.1)').click();
+  await expect(page.getByText('Last balls')).toBeVisible();
+});

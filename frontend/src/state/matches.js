@@ -36,9 +36,13 @@ async function loadScorecard(id, version) {
   return { ...match, innings };
 }
 
+function findListedMatch(id) {
+  return queryClient.getQueryData(LIST_KEY)?.items.find((match) => match.id === id);
+}
+
 function handleMessage(message) {
   const list = queryClient.getQueryData(LIST_KEY);
-  const listedMatch = list?.items.find((match) => match.id === message.id);
+  const listedMatch = findListedMatch(message.id);
   if (listedMatch) recordMatch(listedMatch);
   // A deleted match that is imported again keeps its id, but its versions start again.
   if (useLatestMatches.getState()[message.id]?.isDeleted) {
@@ -108,7 +112,10 @@ export function useOlderResults(cursor) {
   };
 }
 
-/** A match with its `innings`. The score follows the socket at once, the innings shortly after. */
+/**
+ * Returns `match`, which follows the socket at once and may come from the saved list, and its
+ * innings as `data`, which follow shortly after.
+ */
 export function useScorecard(id) {
   const isSocketConnected = useIsSocketConnected();
   const latest = useLatestMatches((matches) => matches[id]);
@@ -124,7 +131,8 @@ export function useScorecard(id) {
     gcTime: SCORECARD_CACHE_MS,
   });
 
-  const match = data && overlayUpdate(data, latest);
+  const knownMatch = data ?? findListedMatch(id);
+  const match = knownMatch && overlayUpdate(knownMatch, latest);
   const isDeleted = Boolean(match?.isDeleted) || error?.code === 'not_found';
   const isBehind = isSocketConnected && !isDeleted && latest?.version > data?.version;
   useEffect(() => {
@@ -133,7 +141,7 @@ export function useScorecard(id) {
     return () => clearTimeout(timer);
   }, [isBehind, isFetching, refetch]);
 
-  return { data: match, isDeleted, error, refetch };
+  return { match, data: data?.innings, isDeleted, error, refetch };
 }
 
 export const matchesSubject = {

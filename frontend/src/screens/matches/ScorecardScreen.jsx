@@ -15,15 +15,17 @@ import RedDotLabel from './RedDotLabel.jsx';
 import RefreshWarning from './RefreshWarning.jsx';
 import ScoreSummary from './ScoreSummary.jsx';
 
-const SKELETON_HEIGHTS = [210, 36, 220, 120];
+const CHASE_INDEX = 1;
+const SKELETON_HEIGHTS = [36, 220, 120];
 
 function InningsTabs({ match }) {
   const styles = useStyles();
   const { t, language } = useLocale();
   // Until the reader picks an innings, the scorecard follows the play.
-  const [chosenIndex, setChosenIndex] = useState(Infinity);
+  const isLive = match.status === 'live';
+  const [chosenIndex, setChosenIndex] = useState(null);
   const latestIndex = match.innings.length - 1;
-  const selectedIndex = Math.min(chosenIndex, latestIndex);
+  const selectedIndex = Math.min(chosenIndex ?? (isLive ? latestIndex : CHASE_INDEX), latestIndex);
   const options = match.innings.map(({ teamIndex, isSuperOver }, index) => {
     const team = localizeTeamName(match.teams[teamIndex], language);
     const number = Math.floor(index / 2);
@@ -32,6 +34,8 @@ function InningsTabs({ match }) {
       label: isSuperOver ? t('matches.superOverInnings', { team, number }) : team,
     };
   });
+  // A super over in progress comes first, where its tab is in view.
+  if (isLive && latestIndex > CHASE_INDEX) options.reverse();
 
   return (
     <>
@@ -52,7 +56,6 @@ function Scorecard({ match, error }) {
   return (
     <>
       <RefreshWarning error={error} />
-      <ScoreSummary match={match} />
       {match.innings.length > 0 ? (
         <InningsTabs match={match} />
       ) : (
@@ -75,6 +78,7 @@ export default function ScorecardScreen({ navigation, route }) {
   const locale = useLocale();
   const { t } = locale;
   const query = useScorecard(route.params.id);
+  const { match } = query;
   if (query.isDeleted) {
     const action = { label: t('matches.title'), onPress: () => navigation.popTo('Matches') };
     return (
@@ -85,12 +89,13 @@ export default function ScorecardScreen({ navigation, route }) {
   }
   return (
     <Screen
-      title={query.data ? formatTeams(locale, query.data) : t('matches.scorecard')}
-      actions={query.data?.status === 'live' && <RedDotLabel>{t('matches.liveBadge')}</RedDotLabel>}
-      isScrollable={Boolean(query.data)}
+      title={match ? formatTeams(locale, match) : t('matches.scorecard')}
+      actions={match?.status === 'live' && <RedDotLabel>{t('matches.liveBadge')}</RedDotLabel>}
+      isScrollable={Boolean(match)}
     >
+      {match && <ScoreSummary match={match} />}
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-        {(match) => <Scorecard match={match} error={query.error} />}
+        {(innings) => <Scorecard match={{ ...match, innings }} error={query.error} />}
       </QueryContent>
     </Screen>
   );
