@@ -1,4 +1,5 @@
 import { Modal, Paper, SimpleGrid, Stack } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { replayMatch } from '@sarsarti/rules/cricket/matchState.js';
@@ -42,6 +43,10 @@ function Scorer({ scorebook }) {
   const [editedEvent, setEditedEvent] = useState(null);
   const [isEditingSetup, setIsEditingSetup] = useState(false);
   const closeSetup = () => setIsEditingSetup(false);
+  // Unsent balls survive a closed tab, but reach readers only once the scorer is opened again.
+  useWindowEvent('beforeunload', (event) => {
+    if (outbox.operations.length > 0) event.preventDefault();
+  });
 
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
