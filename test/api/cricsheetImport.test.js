@@ -104,6 +104,7 @@ describe('a Cricsheet file', () => {
 
   const refusals = [
     ['a missing toss', /^info.toss: This is required/, (file) => delete file.info.toss],
+    ['an ambiguous date', /YYYY-MM-DD/, (file) => (file.info.dates = ['02/11/2026'])],
     ['a Test match', /Only limited-overs/, (file) => (file.info.match_type = 'Test')],
     ['a missing squad', /no squad for Oman/, (file) => delete file.info.players.Oman],
     ['a missing innings', /do not give the result/, (file) => file.innings.pop()],

@@ -40,6 +40,9 @@ const WICKET_KINDS = {
 /** Reads a missing or null value as `fallback`. */
 const withFallback = (schema, fallback) => z.preprocess((value) => value ?? fallback, schema);
 
+const matchDateSchema = dateSchema
+  .catch(null)
+  .refine(Boolean, withMessages({ en: 'Write the date as YYYY-MM-DD.' }));
 const optionalRunsSchema = withFallback(ballRunsSchema, 0);
 
 const wicketSchema = z
@@ -141,7 +144,7 @@ export const cricsheetSchema = z.object({
   info: z.object({
     teams: teamsSchema,
     players: z.record(nameSchema, squadSchema),
-    dates: z.array(dateSchema).min(1),
+    dates: z.array(matchDateSchema).min(1),
     overs: oversSchema,
     toss: z.object({ winner: nameSchema, decision: tossDecisionSchema }),
     outcome: outcomeSchema,
