@@ -64,6 +64,19 @@ test('the keyboard scores runs, extras, an undo and a wicket', async ({ openScor
   await expectSavedScore('7/1 (0.4)');
 });
 
+test('the score does not step back while a ball is confirmed', async ({ openScorer }) => {
+  const { page, expectSavedScore } = await openScorer([0]);
+  await page.getByText('0/0 (0.1)').evaluate((element) => {
+    window.shownScores = [];
+    const observer = new MutationObserver(() => window.shownScores.push(element.textContent));
+    observer.observe(element, { characterData: true, childList: true, subtree: true });
+  });
+  await pressButtons(page, '4');
+  await expectSavedScore('4/0 (0.2)');
+  await expect(page.getByText('All sent')).toBeVisible();
+  expect(await page.evaluate(() => window.shownScores)).toEqual(['4/0 (0.2)']);
+});
+
 test('a run-out names the batter and the fielder', async ({ openScorer }) => {
   const { page, getSavedMatch, expectSavedScore } = await openScorer([0]);
   await pressButtons(page, 'Wicket');

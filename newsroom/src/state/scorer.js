@@ -33,7 +33,11 @@ function overlayOperations({ setup, teams, events: savedEvents }, operations) {
 }
 
 /** Returns `{ events, state, outbox, submitOperation }` for a scorebook that has a setup. */
-export function useScorer(scorebook) {
+export function useScorer(loadedScorebook) {
+  // The outbox notifies React at once and a query only on the next tick. Reading the cache directly
+  // keeps a ball that has just been confirmed from being absent for one render.
+  const scorebook =
+    queryClient.getQueryData(getScorebookKey(loadedScorebook.id)) ?? loadedScorebook;
   const outbox = useOutbox(scorebook.id);
   const { events, state } = useMemo(
     () => overlayOperations(scorebook, outbox.operations),
