@@ -5,6 +5,7 @@ import { seedMatches } from './matches.js';
 import { seedMemes } from './memes.js';
 import { seedPolls } from './polls.js';
 import { seedRates } from './rates.js';
+import { seedReactions } from './reactions.js';
 import { seedSources } from './sources.js';
 import { seedStories } from './stories.js';
 
@@ -12,6 +13,7 @@ import { seedStories } from './stories.js';
 export async function seedDemoContent(services, sourceServer) {
   await seedAccounts(services);
   await seedStories(services);
+  await seedReactions(services);
   await seedCommunity(services);
   await seedRates(services);
   await seedHoroscopes(services);

@@ -15,7 +15,7 @@ const en = {
       items: [
         'Your poll votes, so that each phone votes once.',
         'The dates on which you finished the daily pack, for your streak.',
-        'Your theme, the notification topics you chose and, if your phone has one, its notification token.',
+        'Your theme and language, the notification topics you chose and, if your phone has one, its notification token.',
       ],
     },
     {
@@ -62,7 +62,7 @@ const ne = {
       items: [
         'एउटा फोनबाट एक मत मात्र खसोस् भनेर तपाईंले दिएका मत।',
         'लगातार पढेका दिन गन्न, तपाईंले दैनिक प्याक सकेका मिति।',
-        'तपाईंले रोजेको थिम, सूचनाका विषय र, फोनमा भए, सूचना पठाउने टोकन।',
+        'तपाईंले रोजेको थिम, भाषा, सूचनाका विषय र, फोनमा भए, सूचना पठाउने टोकन।',
       ],
     },
     {
