@@ -20,7 +20,7 @@ async function goToMonth(page, { yearButton, monthName }) {
 
 async function convertDate(page, direction, parts) {
   await clickButton(page, 'Convert');
-  await page.getByRole('tab', { name: direction }).click();
+  await page.getByRole('radio', { name: direction }).click();
   for (const [name, value] of Object.entries(parts))
     await page.getByRole('textbox', { name }).fill(value);
 }

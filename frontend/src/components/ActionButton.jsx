@@ -15,6 +15,7 @@ export default function ActionButton({
   label,
   icon,
   variant = 'primary',
+  isCompact,
   isLoading,
   disabled,
   style,
@@ -32,6 +33,7 @@ export default function ActionButton({
       style={[
         styles.button,
         { backgroundColor: colors[background] },
+        isCompact && styles.compact,
         disabled && styles.disabled,
         style,
       ]}
@@ -46,7 +48,7 @@ export default function ActionButton({
   );
 }
 
-const useStyles = createStyleHook(({ radii }) => ({
+const useStyles = createStyleHook(({ radii, touchSize }) => ({
   button: {
     minHeight: 52,
     paddingHorizontal: 20,
@@ -57,6 +59,7 @@ const useStyles = createStyleHook(({ radii }) => ({
     justifyContent: 'center',
     gap: 8,
   },
+  compact: { minHeight: touchSize, borderRadius: radii.pill },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 }));

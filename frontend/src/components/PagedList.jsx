@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ActivityIndicator, FlatList, RefreshControl } from 'react-native';
+import { ActivityIndicator, FlatList } from 'react-native';
 import { useLocale } from '../i18n/useLocale.js';
 import { createStyleHook, useAppTheme } from '../theme/theme.js';
 import ActionButton from './ActionButton.jsx';
+import ThemedRefreshControl from './ThemedRefreshControl.jsx';
 
 function NextPageStatus({ query }) {
   const styles = useStyles();
@@ -36,7 +37,6 @@ export default function PagedList({
   ...listProps
 }) {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList() {
@@ -56,15 +56,7 @@ export default function PagedList({
       data={query.data}
       onEndReached={loadNextPage}
       ListFooterComponent={<NextPageStatus query={query} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          colors={[colors.accent]}
-          tintColor={colors.accent}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...listProps}
     />

@@ -4,10 +4,10 @@ import Touchable from './Touchable.jsx';
 import Typography from './Typography.jsx';
 
 /** A pill-shaped button. Its touch target is taller than the visible pill. */
-export default function Pill({ label, isSelected, ...props }) {
+export default function Pill({ label, isSelected, style, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable style={styles.target} {...props}>
+    <Touchable style={[styles.target, style]} {...props}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         <Typography variant="label" color={isSelected ? 'onAccent' : 'secondary'}>
           {label}

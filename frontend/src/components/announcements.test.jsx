@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import FormField from './FormField.jsx';
+import FormField from './form/FormField.jsx';
 import Notice from './Notice.jsx';
 
 beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());

@@ -8,7 +8,7 @@ import { buildNavigationTheme } from '../theme/libraryThemes.js';
 import { useAppTheme } from '../theme/theme.js';
 import { useIsMotionReduced } from '../utils/motion.js';
 import { buildLinkingOptions } from './linking.js';
-import { STACK_ROUTES } from './routes/index.js';
+import { STACK_ROUTES } from './routes.js';
 import { renderWithErrorBoundary } from './ScreenErrorBoundary.jsx';
 import TabNavigator from './TabNavigator.jsx';
 

@@ -1,6 +1,6 @@
 // Deep links. A path opens its screen from sarsarti:// and from the server's own https links.
 import { platform } from '../services/platform.js';
-import { STACK_ROUTES } from './routes/index.js';
+import { STACK_ROUTES } from './routes.js';
 
 export function buildLinkingOptions() {
   const linkedRoutes = STACK_ROUTES.filter((route) => route.path);

@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { MAX_DISPLAY_NAME_LENGTH, nameFormSchema } from '@sarsarti/rules/schemas/account.js';
 import { getParseOptions } from '@sarsarti/rules/schemas/messages.js';
 import { useLocale } from '../../i18n/useLocale.js';
-import FormField from '../FormField.jsx';
+import FormField from '../form/FormField.jsx';
 
 export function useNameForm(displayName) {
   const { language } = useLocale();

@@ -34,7 +34,9 @@ function NextStep({ status, onView, onEdit }) {
     status === 'published'
       ? { label: t('community.viewPost'), onPress: onView }
       : { label: t('community.editAndResubmit'), onPress: onEdit };
-  return action.onPress && <ActionButton variant="secondary" style={styles.button} {...action} />;
+  return (
+    action.onPress && <ActionButton variant="secondary" isCompact style={styles.fill} {...action} />
+  );
 }
 
 /** Omit `onEdit` and `onDelete` for a member who may only read. */
@@ -79,11 +81,10 @@ export default function OwnPostCard({ post, nowMs, onView, onEdit, onDelete }) {
   );
 }
 
-const useStyles = createStyleHook(({ radii, touchSize }) => ({
+const useStyles = createStyleHook(({ radii }) => ({
   card: { padding: 12, gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   thumbnail: { width: 72, height: 72, borderRadius: radii.small },
-  button: { flex: 1, minHeight: touchSize, borderRadius: radii.small },
 }));

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/useLocale.js';
-import { createStyleHook } from '../../theme/theme.js';
 import BottomSheet from '../BottomSheet.jsx';
+import FieldFrame from '../form/FieldFrame.jsx';
+import { useFieldStyles } from '../form/fieldStyles.js';
 import Icon from '../Icon.jsx';
 import { formatDualDate } from '../story/tributeLabels.js';
 import Touchable from '../Touchable.jsx';
 import Typography from '../Typography.jsx';
-import FieldFrame from './FieldFrame.jsx';
 import PastDatePicker from './PastDatePicker.jsx';
 
 export default function PastDateField({ label, value, error, today, bsCorrections, onChange }) {
-  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const { t, language } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? formatDualDate(value, language, bsCorrections) : t('community.chooseDate');
@@ -32,7 +32,7 @@ export default function PastDateField({ label, value, error, today, bsCorrection
         aria-label={`${label}, ${text}`}
         pressedScale={0.98}
         onPress={openPicker}
-        style={[styles.button, error && styles.invalid]}
+        style={[fieldStyles.box, styles.button, error && fieldStyles.invalid]}
       >
         <Typography color={value ? 'text' : 'secondary'} style={styles.text}>
           {text}
@@ -51,17 +51,12 @@ export default function PastDateField({ label, value, error, today, bsCorrection
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii }) => ({
+const styles = StyleSheet.create({
   button: {
     minHeight: 52,
     paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 2,
-    borderColor: colors.fill,
-    borderRadius: radii.small,
-    backgroundColor: colors.fill,
   },
-  invalid: { borderColor: colors.red },
   text: { flex: 1 },
-}));
+});

@@ -7,7 +7,7 @@ import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import { getPickerMonth } from '../../utils/pickerMonth.js';
-import SegmentedChoice from '../account/SegmentedChoice.jsx';
+import SegmentedChoice from '../form/SegmentedChoice.jsx';
 import IconAction from '../IconAction.jsx';
 import Touchable from '../Touchable.jsx';
 import Typography from '../Typography.jsx';
@@ -75,7 +75,7 @@ export default function PastDatePicker({ value, today, bsCorrections, onChange }
     return (
       <IconAction
         icon={icon}
-        label={t(`community.datePicker.${name}`)}
+        label={t(`calendar.${name}`)}
         disabled={isDisabled}
         style={isDisabled && styles.disabled}
         onPress={() => setVisibleDate(date > today ? today : date)}
@@ -86,7 +86,7 @@ export default function PastDatePicker({ value, today, bsCorrections, onChange }
   return (
     <>
       <SegmentedChoice
-        label={t('community.datePicker.calendar')}
+        label={t('calendar.title')}
         options={CALENDARS.map((name) => ({
           value: name,
           label: t(`community.datePicker.${name}`),

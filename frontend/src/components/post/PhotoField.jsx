@@ -1,14 +1,16 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook, useAppTheme } from '../../theme/theme.js';
+import FieldFrame from '../form/FieldFrame.jsx';
+import { useFieldStyles } from '../form/fieldStyles.js';
 import Icon from '../Icon.jsx';
 import Picture from '../Picture.jsx';
 import Touchable from '../Touchable.jsx';
 import Typography from '../Typography.jsx';
-import FieldFrame from './FieldFrame.jsx';
 
 export default function PhotoField({ uri, error, isLoading, onPress }) {
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const { colors } = useAppTheme();
   const { t } = useLocale();
   const actionLabel = uri ? t('community.changePhoto') : t('community.addPhoto');
@@ -20,7 +22,7 @@ export default function PhotoField({ uri, error, isLoading, onPress }) {
         disabled={isLoading}
         pressedScale={0.98}
         onPress={onPress}
-        style={[styles.button, error && styles.invalid]}
+        style={[fieldStyles.box, styles.button, error && fieldStyles.invalid]}
       >
         {uri ? (
           <Picture uri={uri} style={styles.thumbnail} />
@@ -49,12 +51,8 @@ const useStyles = createStyleHook(({ colors, radii }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    borderWidth: 2,
-    borderColor: colors.fill,
     borderRadius: radii.medium,
-    backgroundColor: colors.fill,
   },
-  invalid: { borderColor: colors.red },
   thumbnail: {
     width: 76,
     height: 76,

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_SUMMARY_WORDS } from '@sarsarti/rules/schemas/story.js';
 import { truncateWords } from '@sarsarti/rules/text.js';
+import { CARD_TYPE_SCALES } from '@sarsarti/rules/tokens.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import Typography from '../Typography.jsx';
-import { getNextFit, INITIAL_FIT, TYPE_SCALES } from './cardFit.js';
+import { getNextFit, INITIAL_FIT } from './cardFit.js';
 import { formatByline, formatCategoryLine } from './storyLabels.js';
 
 const MAX_TRUNCATED_TITLE_LINES = 3;
@@ -41,7 +42,7 @@ export default function NewsCardText({ story, nowMs, availableHeight }) {
   const { t } = useLocale();
   const { fontScale } = useWindowDimensions();
   const [fit, setFit] = useState(INITIAL_FIT);
-  const scale = TYPE_SCALES[fit.scaleIndex];
+  const scale = CARD_TYPE_SCALES[fit.scaleIndex];
   const summary = truncateWords(story.summary, MAX_SUMMARY_WORDS).replace(/\s+/g, ' ');
 
   function handleLayout(event) {

@@ -1,9 +1,10 @@
 // The body of a memorial or congratulations card. The photo takes the height that the text leaves.
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CARD_TYPE_SCALES } from '@sarsarti/rules/tokens.js';
 import { useLayoutSize } from '../../utils/useLayoutSize.js';
 import Typography from '../Typography.jsx';
-import { getNextFit, INITIAL_FIT, TYPE_SCALES } from './cardFit.js';
+import { getNextFit, INITIAL_FIT } from './cardFit.js';
 import { TruncatedSummary } from './NewsCardText.jsx';
 import TributeFrame from './TributeFrame.jsx';
 import TributePhoto from './TributePhoto.jsx';
@@ -15,7 +16,7 @@ const MIN_PHOTO_HEIGHT = 150;
 function FittedText({ availableHeight, ...textProps }) {
   const { fontScale } = useWindowDimensions();
   const [fit, setFit] = useState(INITIAL_FIT);
-  const scale = TYPE_SCALES[fit.scaleIndex];
+  const scale = CARD_TYPE_SCALES[fit.scaleIndex];
   const Message = fit.isTruncated ? TruncatedSummary : Typography;
 
   function handleLayout({ nativeEvent: { layout } }) {

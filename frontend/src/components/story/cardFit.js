@@ -2,8 +2,6 @@
 // large system text sizes is the summary truncated.
 import { CARD_TYPE_SCALES, MIN_CARD_IMAGE_HEIGHT } from '@sarsarti/rules/tokens.js';
 
-export const TYPE_SCALES = CARD_TYPE_SCALES;
-
 export const INITIAL_FIT = { scaleIndex: 0, isTruncated: false };
 
 /** Returns the fit to try after the text measured `textHeight` with `fit`; the same one if it fits. */
@@ -13,7 +11,7 @@ export function getNextFit(
 ) {
   if (fit.isTruncated || textHeight <= availableHeight - minImageHeight) return fit;
   // A reader who chose large text keeps it.
-  const canStepDown = fontScale <= 1.15 && fit.scaleIndex < TYPE_SCALES.length - 1;
+  const canStepDown = fontScale <= 1.15 && fit.scaleIndex < CARD_TYPE_SCALES.length - 1;
   if (canStepDown) return { ...fit, scaleIndex: fit.scaleIndex + 1 };
   return textHeight > availableHeight ? { ...fit, isTruncated: true } : fit;
 }

@@ -1,15 +1,14 @@
 // The lines above and below a story's text.
 import { formatTimeAgo } from '../../i18n/relativeTime.js';
+import { joinLabels } from '../../utils/joinLabels.js';
 
 /** "National · Member’s post · Corrected" */
 export function formatCategoryLine(story, t) {
-  return [
+  return joinLabels([
     t(`common.categories.${story.category}`),
     story.kind === 'community' && t('home.memberPost'),
     story.correctedAt && t('home.corrected'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function formatSource(story, t) {

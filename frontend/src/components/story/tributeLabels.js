@@ -1,8 +1,7 @@
 // The lines around the name on a condolence or congratulations post.
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { formatAdDate, formatBsDate } from '@sarsarti/rules/dateFormats.js';
-
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+import { joinLabels } from '../../utils/joinLabels.js';
 
 /** "In loving memory", or "Congratulations on your wedding" */
 export function formatTributeHeading({ postType, postFields }, t) {
@@ -14,7 +13,7 @@ export function formatTributeHeading({ postType, postFields }, t) {
 /** "20 Poush 2083 · 4 January 2027" */
 export function formatDualDate(adDate, language, bsCorrections) {
   const bsDate = convertAdToBs(adDate, bsCorrections);
-  return joinParts([bsDate && formatBsDate(bsDate, language), formatAdDate(adDate, language)]);
+  return joinLabels([bsDate && formatBsDate(bsDate, language), formatAdDate(adDate, language)]);
 }
 
 /** Returns the lines under the name: "Aged 82 · Tansen" and the date for a memorial, else none. */
@@ -22,7 +21,7 @@ export function formatTributeDetails({ postType, postFields }, { t, language }, 
   if (postType !== 'condolence') return [];
   const { age, place, dateOfPassing } = postFields;
   return [
-    joinParts([age > 0 && t('community.aged', { age }), place.replace(/\s+/g, ' ')]),
+    joinLabels([age > 0 && t('community.aged', { age }), place.replace(/\s+/g, ' ')]),
     formatDualDate(dateOfPassing, language, bsCorrections),
   ];
 }

@@ -1,7 +1,7 @@
 export default {
   en: {
     signIn: 'Sign in',
-    introduction: 'React to stories, publish posts and keep your saved stories on every device.',
+    introduction: 'React to stories, publish posts and keep your saved stories on all your phones.',
     sessionExpired: 'Your session has ended. Sign in again to carry on where you left off.',
     method: 'Sign in by',
     email: {
@@ -69,8 +69,8 @@ export default {
     acceptTerms: 'मलाई सर्तहरू मन्जुर छन् र म १८ वर्ष पुगिसकेँ।',
     signInWithCode: 'कोडबाट साइन इन गर्नुहोस्',
     enterCode: 'कोड लेख्नुहोस्',
-    codeSent: '{{address}} मा छ अङ्कको कोड पठाएका छौं। यो {{minutes}} मिनेटसम्म चल्छ।',
-    code: 'छ अङ्कको कोड',
+    codeSent: '{{address}} मा ६ अङ्कको कोड पठाएका छौं। यो {{minutes}} मिनेटसम्म चल्छ।',
+    code: '६ अङ्कको कोड',
     verify: 'पुष्टि गर्नुहोस्',
     resend: 'नयाँ कोड पठाउनुहोस्',
     resendIn: 'नयाँ कोड {{seconds}} सेकेन्डपछि',

@@ -31,7 +31,7 @@ export default {
     closed: 'सकियो',
     voteToSee: 'नतिजा हेर्न मत दिनुहोस्',
     seeResults: 'मत दिइसक्नुभयो · नतिजा हेर्नुहोस्',
-    voteHint: 'नतिजा हेर्न मत दिनुहोस्। दिएको मत फेर्न मिल्दैन।',
+    voteHint: 'नतिजा हेर्न मत दिनुहोस्। दिएको मत बदल्न मिल्दैन।',
     offline: 'इन्टरनेट आएपछि मत दिन सक्नुहुन्छ।',
     percentage: '{{percentage}}%',
     voteCount_one: '{{count}} मत',

@@ -3,7 +3,6 @@ export default {
     titles: { forex: 'Forex', metal: 'Gold & Silver', fuel: 'Fuel' },
     unavailable: 'Rates unavailable',
     noneYet: 'No prices have been published yet. Check again later.',
-    refresh: 'Refresh',
     lastUpdated: 'Last updated {{date}}',
     sourceWarning: 'The latest rates could not be confirmed. These are the last known prices.',
     notPublished: 'Not published',
@@ -18,6 +17,7 @@ export default {
     up: 'Up {{amount}}',
     down: 'Down {{amount}}',
     columns: { buy: 'Buy', sell: 'Sell', tola: 'Per tola', tenGrams: '10 g', litre: 'Per litre' },
+    unit: 'Unit',
     units: { tola: 'tola', gram: 'gram', litre: 'litre' },
     tileSubjects: { forex: '{{name}}, sell', metal: '{{name}}, tola', fuel: '{{name}}' },
     priceNames: {
@@ -40,7 +40,6 @@ export default {
     titles: { forex: 'विनिमय दर', metal: 'सुनचाँदी', fuel: 'इन्धन' },
     unavailable: 'दर उपलब्ध छैन',
     noneYet: 'मूल्य अझै प्रकाशित भएको छैन। केही बेरपछि फेरि हेर्नुहोस्।',
-    refresh: 'ताजा गर्नुहोस्',
     lastUpdated: 'पछिल्लो अपडेट {{date}}',
     sourceWarning: 'ताजा दर पुष्टि हुन सकेन। यहाँ पछिल्लो पटक प्राप्त मूल्य देखाइएको छ।',
     notPublished: 'प्रकाशित छैन',
@@ -61,6 +60,7 @@ export default {
       tenGrams: '१० ग्राम',
       litre: 'प्रतिलिटर',
     },
+    unit: 'एकाइ',
     units: { tola: 'तोला', gram: 'ग्राम', litre: 'लिटर' },
     tileSubjects: { forex: '{{name}}, बिक्री', metal: '{{name}}, तोला', fuel: '{{name}}' },
     priceNames: {

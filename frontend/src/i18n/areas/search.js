@@ -14,12 +14,12 @@ export default {
   ne: {
     hintTitle: 'समाचार खोज्नुहोस्',
     hintMessage: 'कम्तीमा {{minLength}} अक्षर लेख्नुहोस्। रोमनमा लेखे पनि हुन्छ: “sarkar” लेख्दा सरकार भेटिन्छ।',
-    clearText: 'लेखेको मेट्नुहोस्',
+    clearText: 'लेखेको मेटाउनुहोस्',
     recent: 'पछिल्ला खोजी',
     clearRecent: 'सबै हटाउनुहोस्',
     removeRecent: '{{text}} हटाउनुहोस्',
     emptyTitle: 'मिल्ने समाचार भेटिएन',
     emptyMessage: 'थोरै शब्द वा अर्को हिज्जेले खोजेर हेर्नुहोस्।',
-    searchAll: 'सबै विधामा खोज्नुहोस्',
+    searchAll: 'सबै विषयमा खोज्नुहोस्',
   },
 };

@@ -6,8 +6,8 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@sarsarti/rules/schemas/account.js';
 import CodeField from '../../components/account/CodeField.jsx';
-import TextLink from '../../components/account/TextLink.jsx';
 import ActionButton from '../../components/ActionButton.jsx';
+import TextLink from '../../components/TextLink.jsx';
 import Typography from '../../components/Typography.jsx';
 import { translateError } from '../../i18n/errors.js';
 import { useLocale } from '../../i18n/useLocale.js';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { TERMS } from '@sarsarti/rules/legal/terms.js';
-import BulletList from '../../components/account/BulletList.jsx';
-import TextLink from '../../components/account/TextLink.jsx';
+import BulletList from '../../components/BulletList.jsx';
 import Panel from '../../components/Panel.jsx';
+import TextLink from '../../components/TextLink.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';

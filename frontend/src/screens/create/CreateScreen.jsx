@@ -8,8 +8,8 @@ import StatusMessage from '../../components/StatusMessage.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { hasContent, openDraft, useDraftStore } from '../../state/postDrafts.js';
 import { useMember } from '../../state/session.js';
+import MemberGate from '../shared/MemberGate.jsx';
 import Screen from '../shared/Screen.jsx';
-import MemberGate from './MemberGate.jsx';
 
 function TypeOption({ type }) {
   const navigation = useNavigation();

@@ -5,7 +5,6 @@ import PagedList from '../../components/PagedList.jsx';
 import OwnPostCard from '../../components/post/OwnPostCard.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
-import { translateError } from '../../i18n/errors.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useNowMs } from '../../state/clock.js';
 import { openDraft } from '../../state/postDrafts.js';
@@ -13,8 +12,8 @@ import { useDeletePost, useOwnPosts } from '../../state/posts.js';
 import { useMember } from '../../state/session.js';
 import { showToast } from '../../state/toasts.js';
 import { createStyleHook } from '../../theme/theme.js';
+import MemberGate from '../shared/MemberGate.jsx';
 import Screen from '../shared/Screen.jsx';
-import MemberGate from './MemberGate.jsx';
 
 const SKELETON_HEIGHTS = [148, 148, 148];
 
@@ -49,7 +48,7 @@ function OwnPost({ post }) {
         message={t('community.deleteMessage')}
         confirmLabel={t('community.delete')}
         isLoading={deletion.isPending}
-        errorMessage={deletion.error && translateError(deletion.error)}
+        error={deletion.error}
         onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />

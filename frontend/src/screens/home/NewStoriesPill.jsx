@@ -9,19 +9,18 @@ export default function NewStoriesPill({ onPress }) {
     <ActionButton
       icon="arrow-up"
       label={t('home.newStories')}
+      isCompact
       onPress={onPress}
       style={styles.pill}
     />
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, touchSize }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   pill: {
     position: 'absolute',
     top: 16,
     alignSelf: 'center',
-    minHeight: touchSize,
-    borderRadius: radii.pill,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
 }));

@@ -8,6 +8,7 @@ import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useImageUri } from '../../state/stories/offlineImages.js';
 import { createStyleHook, useAppTheme } from '../../theme/theme.js';
+import { joinLabels } from '../../utils/joinLabels.js';
 import { isMotionReduced } from '../../utils/motion.js';
 
 const ASPECT_RATIO = 1.2;
@@ -31,10 +32,10 @@ export default function StoryGallery({ story }) {
       x: ((index + total) % total) * width,
       animated: !isMotionReduced(),
     });
-  const captions = [
+  const caption = joinLabels([
     total > 1 && t('home.photoPosition', { number: currentIndex + 1, total }),
     story.photoCredit && t('home.photoCredit', { credit: story.photoCredit }),
-  ].filter(Boolean);
+  ]);
 
   return (
     <View>
@@ -61,10 +62,10 @@ export default function StoryGallery({ story }) {
           ))}
         </ScrollView>
       </View>
-      {captions.length > 0 && (
+      {Boolean(caption) && (
         <View style={styles.captionRow}>
           <Typography variant="caption" color="muted" style={styles.caption}>
-            {captions.join(' · ')}
+            {caption}
           </Typography>
           {total > 1 && (
             <>

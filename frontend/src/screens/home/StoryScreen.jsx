@@ -5,9 +5,9 @@ import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useStory } from '../../state/stories/storyCache.js';
-import PostMenu from '../create/PostMenu.jsx';
 import Screen from '../shared/Screen.jsx';
 import StoryActions from '../shared/StoryActions.jsx';
+import PostMenu from './PostMenu.jsx';
 import StoryArticle from './StoryArticle.jsx';
 import TributeDetail from './TributeDetail.jsx';
 

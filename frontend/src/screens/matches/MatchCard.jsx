@@ -5,7 +5,8 @@ import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useNowMs } from '../../state/clock.js';
 import { createStyleHook } from '../../theme/theme.js';
-import { formatStartTime, formatStatusText, joinLabels } from './matchLabels.js';
+import { joinLabels } from '../../utils/joinLabels.js';
+import { formatStartTime, formatStatusText } from './matchLabels.js';
 import RedDotLabel from './RedDotLabel.jsx';
 import TeamScores from './TeamScores.jsx';
 

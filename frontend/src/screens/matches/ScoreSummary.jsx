@@ -6,7 +6,8 @@ import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useNowMs } from '../../state/clock.js';
 import { createStyleHook } from '../../theme/theme.js';
-import { formatRunRates, formatStartTime, formatStatusText, joinLabels } from './matchLabels.js';
+import { joinLabels } from '../../utils/joinLabels.js';
+import { formatRunRates, formatStartTime, formatStatusText } from './matchLabels.js';
 import RecentBalls from './RecentBalls.jsx';
 import TeamScores from './TeamScores.jsx';
 

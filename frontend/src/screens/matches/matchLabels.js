@@ -5,10 +5,9 @@ import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { countDaysBetween, toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { formatNumber, localizeDigits } from '@sarsarti/rules/numbers.js';
 import { formatDuration } from '../../i18n/relativeTime.js';
+import { joinLabels } from '../../utils/joinLabels.js';
 
 const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-
-export const joinLabels = (labels) => labels.filter(Boolean).join(' · ');
 
 export function formatTeams({ t, language }, { teams }) {
   const [first, second] = teams.map((team) => localizeTeamName(team, language));

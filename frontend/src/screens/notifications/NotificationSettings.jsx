@@ -1,10 +1,10 @@
 import { Linking } from 'react-native';
 import { NOTIFICATION_TOPICS } from '@sarsarti/rules/schemas/notification.js';
-import MenuGroup from '../../components/account/MenuGroup.jsx';
-import SwitchRow from '../../components/account/SwitchRow.jsx';
 import ActionButton from '../../components/ActionButton.jsx';
+import MenuGroup from '../../components/MenuGroup.jsx';
 import Notice from '../../components/Notice.jsx';
 import { TOPIC_BADGES } from '../../components/NotificationRow.jsx';
+import SwitchRow from '../../components/SwitchRow.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import {
   setTopicEnabled,

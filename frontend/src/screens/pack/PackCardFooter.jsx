@@ -23,6 +23,7 @@ export default function PackCardFooter({ date, isLast, onFinish }) {
         </Typography>
         <ActionButton
           label={t('pack.finish')}
+          isCompact
           hasHaptics
           onPress={onFinish}
           style={styles.finish}
@@ -46,7 +47,7 @@ export default function PackCardFooter({ date, isLast, onFinish }) {
   );
 }
 
-const useStyles = createStyleHook(({ gutter, touchSize, radii }) => ({
+const useStyles = createStyleHook(({ gutter, touchSize }) => ({
   footer: {
     minHeight: touchSize,
     marginHorizontal: gutter + 4,
@@ -56,5 +57,5 @@ const useStyles = createStyleHook(({ gutter, touchSize, radii }) => ({
     gap: 4,
   },
   status: { flex: 1 },
-  finish: { minHeight: touchSize, minWidth: 112, borderRadius: radii.pill },
+  finish: { minWidth: 112 },
 }));

@@ -37,7 +37,7 @@ export default function PackCompletion({ date }) {
         <StreakWeek today={today} completedDates={completedDates} />
       </View>
       <ActionButton
-        label={t('pack.backToFeed')}
+        label={t('home.backToFeed')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
       <ActionButton

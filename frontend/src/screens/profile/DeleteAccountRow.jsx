@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import ConfirmSheet from '../../components/ConfirmSheet.jsx';
 import MenuRow from '../../components/MenuRow.jsx';
-import { translateError } from '../../i18n/errors.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useDeleteAccount } from '../../state/authentication.js';
 import { showToast } from '../../state/toasts.js';
@@ -26,7 +25,7 @@ export default function DeleteAccountRow() {
   return (
     <>
       <MenuRow
-        icon="delete-outline"
+        icon="trash-can-outline"
         label={t('profile.deletion.label')}
         isDestructive
         onPress={openConfirmation}
@@ -37,7 +36,7 @@ export default function DeleteAccountRow() {
         message={t('profile.deletion.message')}
         confirmLabel={t('profile.deletion.confirm')}
         isLoading={deleteAccount.isPending}
-        errorMessage={deleteAccount.error && translateError(deleteAccount.error)}
+        error={deleteAccount.error}
         onConfirm={deleteAccount.mutate}
         onClose={() => setIsConfirming(false)}
       />

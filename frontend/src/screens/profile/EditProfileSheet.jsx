@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Avatar from '../../components/account/Avatar.jsx';
 import NameField, { useNameForm } from '../../components/account/NameField.jsx';
-import TextLink from '../../components/account/TextLink.jsx';
 import ActionButton from '../../components/ActionButton.jsx';
 import BottomSheet from '../../components/BottomSheet.jsx';
 import Notice from '../../components/Notice.jsx';
+import TextLink from '../../components/TextLink.jsx';
 import { translateError } from '../../i18n/errors.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { pickPhoto } from '../../state/photos.js';
@@ -43,7 +43,7 @@ export default function EditProfileSheet({ member, onClose }) {
         <Avatar name={member.displayName} imageUrl={previewUrl} size={88} />
         <View style={styles.photoActions}>
           <TextLink
-            label={previewUrl ? t('profile.changePhoto') : t('profile.addPhoto')}
+            label={previewUrl ? t('community.changePhoto') : t('community.addPhoto')}
             disabled={photoPicker.isPending}
             onPress={photoPicker.mutate}
           />

@@ -1,4 +1,4 @@
-import MenuGroup from '../../components/account/MenuGroup.jsx';
+import MenuGroup from '../../components/MenuGroup.jsx';
 import MenuRow from '../../components/MenuRow.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useMember } from '../../state/session.js';
@@ -18,19 +18,19 @@ export default function ProfileScreen({ navigation }) {
       <MenuGroup>
         {member && (
           <MenuRow
-            icon="text-box-outline"
-            label={t('profile.myPosts')}
+            icon="text-box-multiple-outline"
+            label={t('community.myPosts')}
             onPress={() => navigation.navigate('MyPosts')}
           />
         )}
         <MenuRow
           icon="bookmark-outline"
-          label={t('profile.saved')}
+          label={t('saved.title')}
           onPress={() => navigation.navigate('Saved')}
         />
         <MenuRow
           icon="bell-outline"
-          label={t('profile.inbox')}
+          label={t('notifications.title')}
           onPress={() => navigation.navigate('Inbox')}
         />
         <MenuRow

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
-import MenuGroup from '../../components/account/MenuGroup.jsx';
-import SegmentedChoice from '../../components/account/SegmentedChoice.jsx';
-import SwitchRow from '../../components/account/SwitchRow.jsx';
+import SegmentedChoice from '../../components/form/SegmentedChoice.jsx';
+import MenuGroup from '../../components/MenuGroup.jsx';
+import SwitchRow from '../../components/SwitchRow.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { STORY_LANGUAGE_OPTIONS, THEME_OPTIONS, usePreferences } from '../../state/preferences.js';

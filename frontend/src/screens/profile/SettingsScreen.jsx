@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { PRIVACY_POLICY } from '@sarsarti/rules/legal/privacy.js';
 import { TERMS } from '@sarsarti/rules/legal/terms.js';
-import MenuGroup from '../../components/account/MenuGroup.jsx';
+import MenuGroup from '../../components/MenuGroup.jsx';
 import MenuRow from '../../components/MenuRow.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useServerConfig } from '../../state/serverConfig.js';
@@ -51,7 +51,7 @@ export default function SettingsScreen({ navigation }) {
         <MenuGroup title={t('profile.groups.account')}>
           <MenuRow
             icon="account-cancel-outline"
-            label={t('profile.blockedAccounts')}
+            label={t('community.blockedAccounts')}
             onPress={() => navigation.navigate('BlockedAccounts')}
           />
           <DeleteAccountRow />

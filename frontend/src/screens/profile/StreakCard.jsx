@@ -17,10 +17,10 @@ export default function StreakCard() {
       <Icon name="fire" size={36} color="flame" />
       <View style={styles.text}>
         <Typography variant="subtitle">
-          {current > 0 ? t('profile.streak', { count: current }) : t('profile.startStreak')}
+          {current > 0 ? t('pack.streak', { days: current }) : t('profile.startStreak')}
         </Typography>
         <Typography variant="caption" color="secondary">
-          {best > 0 ? t('profile.bestStreak', { count: best }) : t('profile.startStreakHint')}
+          {best > 0 ? t('pack.best', { count: best }) : t('profile.startStreakHint')}
         </Typography>
       </View>
       <Icon name="chevron-right" color="flame" />

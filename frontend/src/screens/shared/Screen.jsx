@@ -19,7 +19,6 @@ export default function Screen({
   isModal,
   header,
   isScrollable,
-  refreshControl,
   footer,
   children,
 }) {
@@ -51,7 +50,6 @@ export default function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             style={styles.fill}
             contentContainerStyle={styles.scrollContent}
           >

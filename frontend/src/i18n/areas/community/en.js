@@ -57,13 +57,8 @@ export default {
   chooseOne: 'Choose one.',
   chooseDate: 'Choose a date',
   datePicker: {
-    calendar: 'Calendar',
     bs: 'Nepali (BS)',
     ad: 'English (AD)',
-    previousYear: 'Previous year',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    nextYear: 'Next year',
   },
   checkFields: 'Check the fields marked in red.',
   draftHint: 'Your draft is saved on this phone as you type.',

@@ -5,15 +5,15 @@ import { convertDateParts } from '@sarsarti/rules/calendar.js';
 import {
   formatAdDate,
   formatBsDate,
-  splitDate,
   formatWeekday,
+  splitDate,
 } from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import { datePartsSchema } from '@sarsarti/rules/schemas/calendar.js';
 import ActionButton from '../../../components/ActionButton.jsx';
-import FormField from '../../../components/FormField.jsx';
+import FormField from '../../../components/form/FormField.jsx';
+import SegmentedChoice from '../../../components/form/SegmentedChoice.jsx';
 import Notice from '../../../components/Notice.jsx';
-import Pill from '../../../components/Pill.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsCorrections } from '../../../state/calendar.js';
@@ -79,18 +79,12 @@ export default function DateConverter({ initialBsDate, onShow }) {
 
   return (
     <>
-      <View role="tablist" style={styles.row}>
-        {CALENDARS.map((name) => (
-          <Pill
-            key={name}
-            role="tab"
-            aria-selected={name === calendar}
-            label={t(`calendar.converter.${name}`)}
-            isSelected={name === calendar}
-            onPress={() => switchCalendar(name)}
-          />
-        ))}
-      </View>
+      <SegmentedChoice
+        label={t('calendar.title')}
+        options={CALENDARS.map((value) => ({ value, label: t(`calendar.converter.${value}`) }))}
+        value={calendar}
+        onChange={switchCalendar}
+      />
       <View style={styles.row}>
         {PART_NAMES.map((name) => (
           <FormField

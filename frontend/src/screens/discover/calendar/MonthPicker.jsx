@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { getMonthLengths } from '@sarsarti/rules/bikramSambat.js';
 import { BS_MONTH_NAMES } from '@sarsarti/rules/dateFormats.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
-import Pill from '../../../components/Pill.jsx';
+import PillChoice from '../../../components/form/PillChoice.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook } from '../../../theme/theme.js';
@@ -29,27 +28,17 @@ export default function MonthPicker({ bsMonth, onSelect }) {
           {localizeDigits(year, language)}
         </Typography>
       </Stepper>
-      <View role="radiogroup" aria-label={t('calendar.converter.month')} style={styles.months}>
-        {BS_MONTH_NAMES[language].map((name, index) => {
-          const isSelected = year === bsMonth.year && index + 1 === bsMonth.month;
-          return (
-            <View key={name} style={styles.month}>
-              <Pill
-                role="radio"
-                aria-checked={isSelected}
-                label={name}
-                isSelected={isSelected}
-                onPress={() => onSelect({ year, month: index + 1 })}
-              />
-            </View>
-          );
-        })}
-      </View>
+      <PillChoice
+        label={t('calendar.converter.month')}
+        options={BS_MONTH_NAMES[language].map((label, index) => ({ value: index + 1, label }))}
+        value={year === bsMonth.year ? bsMonth.month : null}
+        onChange={(month) => onSelect({ year, month })}
+        pillStyle={styles.month}
+      />
     </>
   );
 }
 
 const useStyles = createStyleHook(() => ({
-  months: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   month: { flexBasis: '30%', flexGrow: 1 },
 }));

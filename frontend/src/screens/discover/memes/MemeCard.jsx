@@ -67,7 +67,7 @@ export default function MemeCard({ meme }) {
         <ActionButton
           variant="text"
           icon="share-variant-outline"
-          label={t('memes.share')}
+          label={t('share.title')}
           isLoading={share.isPending}
           onPress={share.mutate}
         />

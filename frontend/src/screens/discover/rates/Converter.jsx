@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { parseDecimal } from '@sarsarti/rules/money.js';
 import { formatMoney, formatNumber, localizeDigits } from '@sarsarti/rules/numbers.js';
 import { convertFromRupees, convertToRupees } from '@sarsarti/rules/rates/prices.js';
+import { useFieldStyles } from '../../../components/form/fieldStyles.js';
+import ThemedTextInput from '../../../components/form/ThemedTextInput.jsx';
 import IconAction from '../../../components/IconAction.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
-import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
+import { createStyleHook } from '../../../theme/theme.js';
 
 const MAX_AMOUNT_LENGTH = 12;
 
@@ -19,7 +21,7 @@ export default function Converter({
   onDirectionChange,
 }) {
   const styles = useStyles();
-  const { colors, name: themeName } = useAppTheme();
+  const fieldStyles = useFieldStyles();
   const { t, language } = useLocale();
   const [textByDirection, setTextByDirection] = useState({});
   const [isFocused, setIsFocused] = useState(false);
@@ -37,16 +39,22 @@ export default function Converter({
 
   return (
     <View style={styles.row}>
-      <View style={[styles.field, isFocused && styles.focused, !amount && styles.invalid]}>
-        <TextInput
+      <View
+        style={[
+          fieldStyles.box,
+          styles.field,
+          isFocused && fieldStyles.focused,
+          !amount && fieldStyles.invalid,
+        ]}
+      >
+        <ThemedTextInput
+          variant="subtitle"
           aria-label={t('rates.amount', { unit: inputUnit })}
           value={text}
           inputMode="decimal"
           enterKeyHint="done"
           maxLength={MAX_AMOUNT_LENGTH}
           selectTextOnFocus
-          cursorColor={colors.accent}
-          keyboardAppearance={themeName}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onChangeText={(newText) =>
@@ -84,7 +92,7 @@ export default function Converter({
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, typography, touchSize }) => ({
+const useStyles = createStyleHook(({ touchSize }) => ({
   // A result that does not fit beside the field wraps under it.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },
   field: {
@@ -93,24 +101,12 @@ const useStyles = createStyleHook(({ colors, radii, typography, touchSize }) => 
     paddingRight: 10,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.small,
-    borderWidth: 2,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.red },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: touchSize,
     paddingLeft: 10,
     paddingVertical: 0,
-    color: colors.text,
-    fontFamily: typography.subtitle.fontFamily,
-    fontSize: typography.subtitle.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   result: { flexGrow: 1, minWidth: 124 },
 }));

@@ -1,9 +1,9 @@
 // The selected rate, with its converter and history.
 import { useState } from 'react';
 import { View } from 'react-native';
+import PillChoice from '../../../components/form/PillChoice.jsx';
 import IconAction from '../../../components/IconAction.jsx';
 import Panel from '../../../components/Panel.jsx';
-import Pill from '../../../components/Pill.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { togglePin, usePinnedCodes } from '../../../state/rates.js';
 import { createStyleHook } from '../../../theme/theme.js';
@@ -31,24 +31,6 @@ function PinButton({ rate }) {
   );
 }
 
-function UnitChoice({ units, selectedIndex, onSelect }) {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" style={styles.units}>
-      {units.map(({ label }, index) => (
-        <Pill
-          key={label}
-          role="radio"
-          aria-checked={index === selectedIndex}
-          isSelected={index === selectedIndex}
-          label={label}
-          onPress={() => onSelect(index)}
-        />
-      ))}
-    </View>
-  );
-}
-
 export default function RateCard({ rate }) {
   const styles = useStyles();
   const formats = useRateFormats();
@@ -67,7 +49,12 @@ export default function RateCard({ rate }) {
           {formats.getName(rate)}
         </Typography>
         {units.length > 1 && (
-          <UnitChoice units={units} selectedIndex={unitIndex} onSelect={setUnitIndex} />
+          <PillChoice
+            label={formats.t('rates.unit')}
+            options={units.map(({ label }, index) => ({ value: index, label }))}
+            value={unitIndex}
+            onChange={setUnitIndex}
+          />
         )}
         {view.canPin && <PinButton rate={rate} />}
       </View>
@@ -91,6 +78,5 @@ const useStyles = createStyleHook(({ radii }) => ({
   card: { paddingTop: 8, paddingBottom: 14, gap: 6, borderRadius: radii.large },
   header: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1 },
-  units: { flexDirection: 'row', gap: 6 },
   pin: { marginRight: -10 },
 }));

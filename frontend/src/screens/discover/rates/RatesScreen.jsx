@@ -1,16 +1,17 @@
 // Forex, Gold & Silver and Fuel: one screen, configured by rateViews.js.
 import { useRef, useState } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { findLastCheckedRate, isRateStale } from '@sarsarti/rules/rates/prices.js';
 import IconAction from '../../../components/IconAction.jsx';
 import Notice from '../../../components/Notice.jsx';
 import QueryContent from '../../../components/QueryContent.jsx';
 import StatusMessage from '../../../components/StatusMessage.jsx';
+import ThemedRefreshControl from '../../../components/ThemedRefreshControl.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useNowMs } from '../../../state/clock.js';
 import { useIsOffline } from '../../../state/connectivity.js';
 import { refreshRates, usePinnedCodes, useRates } from '../../../state/rates.js';
-import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
+import { createStyleHook } from '../../../theme/theme.js';
 import { isMotionReduced } from '../../../utils/motion.js';
 import Screen from '../../shared/Screen.jsx';
 import RateCard from './RateCard.jsx';
@@ -65,7 +66,6 @@ function RateList({ items, hasWarning, refreshControl }) {
 export default function RatesScreen({ route }) {
   const { kind } = route.params;
   const { t } = useLocale();
-  const { colors } = useAppTheme();
   const query = useRates(kind);
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -94,13 +94,7 @@ export default function RatesScreen({ route }) {
         // Offline, the screen's banner is the warning.
         hasWarning={hasSourceWarning || (query.isError && !isOffline)}
         refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={handleRefresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
+          <ThemedRefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />
         }
       />
     );
@@ -109,7 +103,7 @@ export default function RatesScreen({ route }) {
   return (
     <Screen
       title={t(`rates.titles.${kind}`)}
-      actions={<IconAction icon="refresh" label={t('rates.refresh')} onPress={handleRefresh} />}
+      actions={<IconAction icon="refresh" label={t('home.refresh')} onPress={handleRefresh} />}
     >
       <QueryContent
         query={query}

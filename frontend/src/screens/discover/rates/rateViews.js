@@ -6,6 +6,7 @@
 //   listUnits(rate, formats)           the converter's units: `count` of one costs the price in
 //                                      `fields.toRupees`, or in `fields.fromRupees` the other way
 //   initialAmounts                     what the converter starts with, in each direction
+import { joinLabels } from '../../../utils/joinLabels.js';
 
 const buildUnit = (label, count, field) => ({
   label,
@@ -28,7 +29,7 @@ const forex = {
     }),
   describeRow(rate, { t, getName }) {
     const unitNote = rate.unit !== '1' && t('rates.perUnits', { unit: Number(rate.unit) });
-    return { title: rate.code, caption: [getName(rate), unitNote].filter(Boolean).join(' · ') };
+    return { title: rate.code, caption: joinLabels([getName(rate), unitNote]) };
   },
   // A bank buys the foreign currency that a reader brings, and sells what a reader asks for.
   listUnits: (rate) => [

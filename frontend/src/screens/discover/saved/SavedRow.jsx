@@ -61,7 +61,7 @@ function RowContent({ story, error, isSynced, isSwiping }) {
   }
   if (story === null) {
     return (
-      <MissingStory title={t('saved.unavailableTitle')} message={t('saved.unavailableMessage')} />
+      <MissingStory title={t('home.unavailableTitle')} message={t('home.unavailableMessage')} />
     );
   }
   if (error) {

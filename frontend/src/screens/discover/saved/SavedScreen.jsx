@@ -9,6 +9,7 @@ import Notice from '../../../components/Notice.jsx';
 import Panel from '../../../components/Panel.jsx';
 import QueryContent from '../../../components/QueryContent.jsx';
 import StatusMessage from '../../../components/StatusMessage.jsx';
+import ThemedRefreshControl from '../../../components/ThemedRefreshControl.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { refreshBookmarks, useBookmarksQuery } from '../../../state/bookmarks.js';
@@ -68,8 +69,9 @@ function SavedList({ bookmarks }) {
       keyExtractor={(bookmark) => bookmark.storyId}
       renderItem={renderRow}
       ListHeaderComponent={<ListHeader bookmarkCount={bookmarks.length} />}
-      refreshing={refresh.isPending}
-      onRefresh={refresh.mutate}
+      refreshControl={
+        <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />
+      }
     />
   );
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '@sarsarti/rules/schemas/search.js';
+import ThemedTextInput from '../../../components/form/ThemedTextInput.jsx';
 import Icon from '../../../components/Icon.jsx';
 import IconAction from '../../../components/IconAction.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
-import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
+import { createStyleHook } from '../../../theme/theme.js';
 
 export default function SearchBar({ value, onChange, onSubmit }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { colors, name: themeName } = useAppTheme();
   const { t } = useLocale();
   const inputRef = useRef(null);
 
@@ -24,7 +24,7 @@ export default function SearchBar({ value, onChange, onSubmit }) {
       <IconAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.field}>
         <Icon name="magnify" color="muted" />
-        <TextInput
+        <ThemedTextInput
           ref={inputRef}
           role="searchbox"
           aria-label={t('discover.search')}
@@ -38,9 +38,6 @@ export default function SearchBar({ value, onChange, onSubmit }) {
           autoCapitalize="none"
           // Autocorrect would replace Roman Nepali with English words.
           autoCorrect={false}
-          keyboardAppearance={themeName}
-          cursorColor={colors.accent}
-          placeholderTextColor={colors.muted}
           style={styles.input}
         />
         {value !== '' && (
@@ -56,7 +53,7 @@ export default function SearchBar({ value, onChange, onSubmit }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, gutter, typography }) => ({
+const useStyles = createStyleHook(({ colors, radii, gutter }) => ({
   bar: {
     minHeight: 60,
     paddingLeft: 6,
@@ -75,14 +72,8 @@ const useStyles = createStyleHook(({ colors, radii, gutter, typography }) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 46,
     paddingHorizontal: 8,
     paddingVertical: 0,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { searchTextSchema } from '@sarsarti/rules/schemas/search.js';
-import { FEED_CATEGORIES } from '@sarsarti/rules/schemas/story.js';
-import PillTabs from '../../../components/PillTabs.jsx';
-import { useLocale } from '../../../i18n/useLocale.js';
+import CategoryTabs from '../../../components/story/CategoryTabs.jsx';
 import { addRecentSearch } from '../../../state/search.js';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue.js';
 import Screen from '../../shared/Screen.jsx';
@@ -13,7 +11,6 @@ import SearchResults from './SearchResults.jsx';
 const DEBOUNCE_DELAY_MS = 300;
 
 export default function SearchScreen({ navigation }) {
-  const { t } = useLocale();
   const [input, setInput] = useState('');
   const [category, setCategory] = useState('all');
   const validText = searchTextSchema.safeParse(input).data;
@@ -31,14 +28,7 @@ export default function SearchScreen({ navigation }) {
 
   return (
     <Screen header={<SearchBar value={input} onChange={setInput} onSubmit={recordSearch} />}>
-      <PillTabs
-        options={FEED_CATEGORIES.map((value) => ({
-          value,
-          label: t(`common.categories.${value}`),
-        }))}
-        value={category}
-        onChange={setCategory}
-      />
+      <CategoryTabs value={category} onChange={setCategory} />
       {validText && debouncedText ? (
         <SearchResults
           text={debouncedText}

@@ -2,12 +2,11 @@
 // present a modal while another is closing.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import ActionButton from '../../components/ActionButton.jsx';
 import BottomSheet from '../../components/BottomSheet.jsx';
+import { Confirmation } from '../../components/ConfirmSheet.jsx';
 import Icon from '../../components/Icon.jsx';
 import IconAction from '../../components/IconAction.jsx';
 import MenuRow from '../../components/MenuRow.jsx';
-import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { blockAccount } from '../../state/blocks.js';
 import { useIsReported } from '../../state/posts.js';
@@ -49,11 +48,12 @@ function BlockConfirmation({ story, name, onCancel }) {
   }
 
   return (
-    <>
-      <Typography color="secondary">{t('community.blockMessage')}</Typography>
-      <ActionButton variant="danger" label={t('community.block')} onPress={blockAuthor} />
-      <ActionButton variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-    </>
+    <Confirmation
+      message={t('community.blockMessage')}
+      confirmLabel={t('community.block')}
+      onConfirm={blockAuthor}
+      onCancel={onCancel}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme/theme.js';
-import Typography from '../Typography.jsx';
+import { createStyleHook } from '../theme/theme.js';
+import Typography from './Typography.jsx';
 
 export default function BulletList({ items, variant, color = 'secondary' }) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
-import { createStyleHook } from '../../theme/theme.js';
-import Touchable from '../Touchable.jsx';
-import Typography from '../Typography.jsx';
+import { createStyleHook } from '../theme/theme.js';
+import Touchable from './Touchable.jsx';
+import Typography from './Typography.jsx';
 
 export default function TextLink({ label, disabled, onPress }) {
   const styles = useStyles();

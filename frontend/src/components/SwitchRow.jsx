@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { useAppTheme } from '../../theme/theme.js';
-import MenuRow from '../MenuRow.jsx';
+import { useAppTheme } from '../theme/theme.js';
+import MenuRow from './MenuRow.jsx';
 
 /** The whole row toggles, because the switch alone is smaller than a touch target. */
 export default function SwitchRow({ isOn, onChange, ...rowProps }) {

@@ -10,8 +10,8 @@ import { useIsOffline } from '../../state/connectivity.js';
 import { syncSubjects } from '../../state/lifecycle.js';
 import { showToast } from '../../state/toasts.js';
 import { createStyleHook } from '../../theme/theme.js';
+import MemberGate from '../shared/MemberGate.jsx';
 import Screen from '../shared/Screen.jsx';
-import MemberGate from './MemberGate.jsx';
 
 function BlockedAccount({ account }) {
   const styles = useStyles();
@@ -38,7 +38,7 @@ function BlockedAccount({ account }) {
         isLoading={unblock.isPending}
         disabled={isOffline}
         onPress={() => unblock.mutate(account.id)}
-        style={styles.button}
+        isCompact
       />
     </View>
   );
@@ -80,7 +80,7 @@ export default function BlockedAccountsScreen() {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, gutter, touchSize }) => ({
+const useStyles = createStyleHook(({ colors, gutter }) => ({
   list: { flexGrow: 1, paddingHorizontal: gutter },
   row: {
     minHeight: 72,
@@ -91,5 +91,4 @@ const useStyles = createStyleHook(({ colors, radii, gutter, touchSize }) => ({
     borderBottomColor: colors.hairline,
   },
   name: { flex: 1 },
-  button: { minHeight: touchSize, borderRadius: radii.pill },
 }));

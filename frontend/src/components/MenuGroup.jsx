@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme/theme.js';
-import Panel from '../Panel.jsx';
-import Typography from '../Typography.jsx';
+import { createStyleHook } from '../theme/theme.js';
+import Panel from './Panel.jsx';
+import Typography from './Typography.jsx';
 
 /** A panel of menu rows under an optional heading. */
 export default function MenuGroup({ title, children }) {

@@ -6,11 +6,11 @@ import {
   REPORT_REASONS,
   reportRequestSchema,
 } from '@sarsarti/rules/schemas/report.js';
-import CheckboxRow from '../../components/account/CheckboxRow.jsx';
 import ActionButton from '../../components/ActionButton.jsx';
-import FormField from '../../components/FormField.jsx';
+import CheckboxRow from '../../components/form/CheckboxRow.jsx';
+import ChoiceField from '../../components/form/ChoiceField.jsx';
+import FormField from '../../components/form/FormField.jsx';
 import Notice from '../../components/Notice.jsx';
-import ChoiceField from '../../components/post/ChoiceField.jsx';
 import { translateError } from '../../i18n/errors.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useReportPost } from '../../state/posts.js';

@@ -1,0 +1,2 @@
+/** Joins the truthy entries of `labels` with a middle dot. */
+export const joinLabels = (labels) => labels.filter(Boolean).join(' · ');
