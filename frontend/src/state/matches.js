@@ -59,15 +59,15 @@ function handleMessage(message) {
   }
 }
 
-// A request that began before the socket connected may have missed a ball, so it starts again.
-async function restartQueries(queryKey) {
-  await queryClient.cancelQueries({ queryKey });
+// A request that began before the socket connected may have missed a ball, so another follows it.
+async function refreshQueries(queryKey) {
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await queryClient.invalidateQueries({ queryKey });
 }
 
 function handleConnectionChange(isConnected) {
   useIsSocketConnected.setState(isConnected);
-  if (isConnected) [LIST_KEY, SCORECARD_KEY].forEach(restartQueries);
+  if (isConnected) [LIST_KEY, SCORECARD_KEY].forEach(refreshQueries);
 }
 
 function useLatestCopies(matches) {
