@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.js';
+import { seedActivity } from './activity.js';
 import { seedCommunity } from './community.js';
 import { seedHoroscopes } from './horoscopes.js';
 import { seedMatches } from './matches.js';
@@ -20,5 +21,6 @@ export async function seedDemoContent(services, sourceServer) {
   await seedPolls(services);
   await seedMemes(services);
   await seedMatches(services);
+  await seedActivity(services);
   await seedSources(services, sourceServer);
 }
