@@ -5,7 +5,7 @@ export default function DeskPage({ title, description, actions, children }) {
   return (
     <Stack maw={1160} mx="auto">
       <title>{`${title} · Sarsarti newsroom`}</title>
-      <Group justify="space-between">
+      <Group justify="space-between" gap="xs">
         <div>
           <Title order={1}>{title}</Title>
           {description && (
@@ -14,7 +14,7 @@ export default function DeskPage({ title, description, actions, children }) {
             </Text>
           )}
         </div>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

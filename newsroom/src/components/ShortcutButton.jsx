@@ -8,7 +8,7 @@ export default function ShortcutButton({ shortcut, onPress, children, ...props }
   return (
     <Button aria-keyshortcuts={shortcut} px="sm" onClick={() => onPress()} {...props}>
       {children}
-      <KeyHint>{shortcut}</KeyHint>
+      {children !== shortcut && <KeyHint>{shortcut}</KeyHint>}
     </Button>
   );
 }

@@ -1,13 +1,14 @@
 import { Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 
-/** Asks `question` in a dialog. The confirm button has the focus, so Enter answers yes. */
+/** Asks `question` in a dialog. Enter cancels unless `isConfirmFocused`. */
 export function askToConfirm({
   question,
   consequence,
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = true,
+  isConfirmFocused,
   onConfirm,
 }) {
   modals.openConfirmModal({
@@ -18,7 +19,8 @@ export function askToConfirm({
       </Text>
     ),
     labels: { confirm: confirmLabel, cancel: cancelLabel },
-    confirmProps: { color: isDestructive ? 'red' : 'accent', 'data-autofocus': true },
+    confirmProps: { color: isDestructive ? 'red' : 'accent', 'data-autofocus': isConfirmFocused },
+    groupProps: { gap: 'xs' },
     onConfirm,
   });
 }

@@ -1,10 +1,15 @@
-import { useSearchParams } from 'react-router';
+import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { dateSchema } from '@sarsarti/rules/schemas/common.js';
+import { formatDay } from '../utils/timestampLabels.js';
+import { useUrlParams } from '../utils/useUrlParams.js';
+import { useBsCorrections } from './calendar.js';
 import { getToday } from './clock.js';
 
 /** Returns `[date, setDate]` for the URL's `?date=`, which defaults to today in Nepal. */
 export function useDeskDate() {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const date = dateSchema.catch(getToday).parse(searchParams.get('date'));
-  return [date, (newDate) => setSearchParams({ date: newDate }, { replace: true })];
+  const [params, updateParams] = useUrlParams();
+  return [dateSchema.catch(getToday).parse(params.date), (date) => updateParams({ date })];
 }
+
+/** Returns `date` spelled out in both calendars. */
+export const useDayLabel = (date) => formatDay(date, convertAdToBs(date, useBsCorrections()));

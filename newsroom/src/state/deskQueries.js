@@ -15,14 +15,20 @@ export function usePagedList(queryKey, fetchPage) {
   });
 }
 
-/** A write that shows its outcome as a toast and then refetches what is on screen. */
-export function useDeskMutation(mutationFn, { successMessage } = {}) {
+/**
+ * A write that shows its outcome as a toast and then refetches what is on screen. `onSaved` runs
+ * after that and, unlike a callback of `mutate`, even if the editor has left the screen.
+ */
+export function useDeskMutation(mutationFn, { successMessage, onSaved } = {}) {
   return useMutation({
     mutationFn: (variables) => mutationFn(variables),
     onSuccess() {
       if (successMessage) notifications.show({ color: 'green', message: successMessage });
     },
     onError: (error) => notifications.show({ color: 'red', message: error.message }),
-    onSettled: () => queryClient.invalidateQueries(),
+    async onSettled(data, error) {
+      await queryClient.invalidateQueries();
+      if (!error) onSaved?.();
+    },
   });
 }

@@ -19,8 +19,8 @@ export function useReadings(date) {
 export const useOverrides = () =>
   useQuery({ queryKey: ['compatibility'], queryFn: fetchOverrides });
 
-export const usePublishReadings = () =>
-  useDeskMutation(patchReadings, { successMessage: 'Horoscopes published' });
+export const usePublishReadings = ({ onSaved }) =>
+  useDeskMutation(patchReadings, { successMessage: 'Horoscopes published', onSaved });
 export const useSaveOverride = () =>
   useDeskMutation(putOverride, { successMessage: 'Compatibility saved' });
 export const useDeleteOverride = () =>

@@ -12,9 +12,9 @@ export const useMemes = () => usePagedList(['memes'], fetchMemes);
 export const useUploadMemeImage = () => useDeskMutation(uploadMemeImage);
 
 export const useCreateMeme = () =>
-  useDeskMutation(createMeme, { successMessage: 'Meme published.' });
+  useDeskMutation(createMeme, { successMessage: 'Meme published' });
 
 export const useUpdateMeme = (id) =>
-  useDeskMutation((body) => updateMeme(id, body), { successMessage: 'Description saved.' });
+  useDeskMutation((body) => updateMeme(id, body), { successMessage: 'Description saved' });
 
-export const useDeleteMeme = () => useDeskMutation(deleteMeme, { successMessage: 'Meme deleted.' });
+export const useDeleteMeme = () => useDeskMutation(deleteMeme, { successMessage: 'Meme deleted' });

@@ -5,4 +5,5 @@ import { useDeskMutation } from './deskQueries.js';
 export const usePack = (date) =>
   useQuery({ queryKey: ['pack', date], queryFn: () => fetchPack(date) });
 
-export const usePublishPack = () => useDeskMutation(putPack, { successMessage: 'Pack published' });
+export const usePublishPack = ({ onSaved }) =>
+  useDeskMutation(putPack, { successMessage: 'Pack published', onSaved });

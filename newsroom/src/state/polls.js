@@ -3,9 +3,11 @@ import { useDeskMutation, usePagedList } from './deskQueries.js';
 
 export const usePolls = () => usePagedList(['polls'], fetchPolls);
 
-export const useCreatePoll = () => useDeskMutation(createPoll, { successMessage: 'Poll saved.' });
+/** Creates a poll when `id` is undefined. */
+export const useSavePoll = (id, { onSaved }) =>
+  useDeskMutation((body) => (id ? updatePoll(id, body) : createPoll(body)), {
+    successMessage: 'Poll saved',
+    onSaved,
+  });
 
-export const useUpdatePoll = (id) =>
-  useDeskMutation((body) => updatePoll(id, body), { successMessage: 'Poll updated.' });
-
-export const useDeletePoll = () => useDeskMutation(deletePoll, { successMessage: 'Poll deleted.' });
+export const useDeletePoll = () => useDeskMutation(deletePoll, { successMessage: 'Poll deleted' });

@@ -17,8 +17,8 @@ export function useRateDesk(kind, date) {
   });
 }
 
-export const usePublishRates = () =>
-  useDeskMutation(publishRates, { successMessage: 'Rates published' });
+export const usePublishRates = ({ onSaved }) =>
+  useDeskMutation(publishRates, { successMessage: 'Rates published', onSaved });
 export const useConfirmRates = () =>
   useDeskMutation(confirmRates, { successMessage: 'Rates confirmed' });
 export const useDecideHeldReading = () => useDeskMutation(decideHeldReading);

@@ -2,7 +2,7 @@ import { useHotkeys } from '@mantine/hooks';
 
 const HOTKEY_OPTIONS = { usePhysicalKeys: true, preventDefault: false };
 
-const toKeyCode = (key) => `${/\d/.test(key) ? 'Digit' : 'Key'}${key}`;
+const toKeyCodes = (key) => (/\d/.test(key) ? [`Digit${key}`, `Numpad${key}`] : [`Key${key}`]);
 
 /**
  * Binds `handlers`, keyed by capital letter or digit, to physical keys, so that they work on a
@@ -15,10 +15,8 @@ export function useShortcuts(handlers) {
     handler();
   };
   useHotkeys(
-    Object.entries(handlers).map(([key, handler]) => [
-      toKeyCode(key),
-      guardHandler(handler),
-      HOTKEY_OPTIONS,
-    ]),
+    Object.entries(handlers).flatMap(([key, handler]) =>
+      toKeyCodes(key).map((code) => [code, guardHandler(handler), HOTKEY_OPTIONS]),
+    ),
   );
 }

@@ -7,7 +7,6 @@ export function HeadlineField(props) {
   return (
     <Textarea
       label="Headline"
-      size="md"
       autosize
       styles={{ input: { fontWeight: 700 } }}
       onKeyDown={ignoreEnter}
@@ -21,7 +20,7 @@ export function SummaryField({ text, ...props }) {
   const wordCount = countWords(text);
   return (
     <Box pos="relative">
-      <Textarea label="Summary" size="md" autosize minRows={4} {...props} />
+      <Textarea label="Summary" autosize minRows={4} {...props} />
       <Text
         pos="absolute"
         top={2}

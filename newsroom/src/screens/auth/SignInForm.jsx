@@ -27,7 +27,6 @@ export default function SignInForm({ initialAddress = '' }) {
     <Stack component="form" onSubmit={handleSubmit}>
       <TextInput
         label="E-mail address"
-        size="md"
         inputMode="email"
         autoComplete="email"
         autoFocus
@@ -40,7 +39,6 @@ export default function SignInForm({ initialAddress = '' }) {
         <TextInput
           label="Six-digit code"
           description="We sent it to the address above."
-          size="md"
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -49,7 +47,7 @@ export default function SignInForm({ initialAddress = '' }) {
           onChange={(event) => setCode(event.target.value)}
         />
       )}
-      <Button type="submit" size="md" loading={codeRequest.isPending || signIn.isPending}>
+      <Button type="submit" loading={codeRequest.isPending || signIn.isPending}>
         {isCodeSent ? 'Sign in' : 'Send code'}
       </Button>
       {isCodeSent && (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button, Tabs } from '@mantine/core';
 import { mdiCalendarAlertOutline } from '@mdi/js';
 import { convertAdToBs, FIRST_BS_YEAR, LAST_BS_YEAR } from '@sarsarti/rules/bikramSambat.js';
@@ -8,6 +7,7 @@ import StatusMessage from '../../components/StatusMessage.jsx';
 import { useCalendarIndex } from '../../state/calendar.js';
 import { getToday } from '../../state/clock.js';
 import { useDeskDate } from '../../state/deskDate.js';
+import { useUrlParams } from '../../utils/useUrlParams.js';
 import CalendarImport from './CalendarImport.jsx';
 import DaysOffEditor from './DaysOffEditor.jsx';
 import MonthEditor from './MonthEditor.jsx';
@@ -22,7 +22,9 @@ const TAB_LABELS = {
 
 function CalendarTabs({ index }) {
   const [date, setDate] = useDeskDate();
-  const [tab, setTab] = useState('events');
+  const [params, updateParams] = useUrlParams();
+  const tab = Object.hasOwn(TAB_LABELS, params.tab) ? params.tab : 'events';
+  const setTab = (newTab) => updateParams({ tab: newTab });
   const bsDate = convertAdToBs(date, index.corrections);
   if (!bsDate) {
     return (
@@ -37,9 +39,9 @@ function CalendarTabs({ index }) {
   }
   return (
     <Tabs value={tab} onChange={setTab}>
-      <Tabs.List mb="md">
+      <Tabs.List>
         {Object.entries(TAB_LABELS).map(([value, label]) => (
-          <Tabs.Tab key={value} value={value} px={{ base: 'xs', sm: 'md' }}>
+          <Tabs.Tab key={value} value={value}>
             {label}
           </Tabs.Tab>
         ))}

@@ -1,16 +1,12 @@
 import { useState } from 'react';
 import { Button, Group, Modal, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
-import {
-  formatAdDate,
-  formatBsDate,
-  formatWeekday,
-  splitDate,
-} from '@sarsarti/rules/dateFormats.js';
+import { formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
 import { formatTithi, TITHI_NUMBERS } from '@sarsarti/rules/tithi.js';
-import DeleteButton from '../../components/DeleteButton.jsx';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useDeleteEvent, useSaveTithi } from '../../state/calendar.js';
+import { formatDay } from '../../utils/timestampLabels.js';
 import EventForm from './EventForm.jsx';
 import { describeEventKind } from './eventLabels.js';
 
@@ -38,7 +34,7 @@ function EventRow({ event, onEdit }) {
         <Button variant="subtle" aria-label={`Edit ${event.nameEn}`} onClick={onEdit}>
           Edit
         </Button>
-        <DeleteButton
+        <DestructiveButton
           question={`Delete ${event.nameEn}?`}
           consequence="It leaves every reader’s calendar."
           isLoading={deleteEvent.isPending}
@@ -70,7 +66,7 @@ export default function DayEditor({ day }) {
         <div>
           <Title order={2}>{formatBsDate(splitDate(day.bsDate), 'en')}</Title>
           <Text size="sm" c="dimmed">
-            {formatWeekday(day.adDate, 'en')}, {formatAdDate(day.adDate, 'en')}
+            {formatDay(day.adDate)}
           </Text>
         </div>
         {day.events.map((event) => (
@@ -88,7 +84,6 @@ export default function DayEditor({ day }) {
       <Modal
         opened={editedEvent !== null}
         title={editedEvent?.id ? 'Edit event' : 'Add event'}
-        closeOnClickOutside={false}
         onClose={closeForm}
       >
         {editedEvent && <EventForm event={editedEvent} onSaved={closeForm} />}

@@ -13,7 +13,7 @@ import { Controller } from 'react-hook-form';
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { formatAdDate, formatBsDate, WEEKDAY_NAMES } from '@sarsarti/rules/dateFormats.js';
 import { createDayOffRuleFormSchema } from '@sarsarti/rules/schemas/dayOffRuleForm.js';
-import DeleteButton from '../../components/DeleteButton.jsx';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import { useDeleteDayOffRule, useSaveDayOffRule } from '../../state/calendar.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
@@ -29,7 +29,7 @@ function RuleRow({ rule: { startsOn, weekdays }, corrections }) {
           {bsDate && ` (${formatBsDate(bsDate, 'en')})`}
         </Text>
       </div>
-      <DeleteButton
+      <DestructiveButton
         question={`Delete the change of ${formatAdDate(startsOn, 'en')}?`}
         consequence="The days off before it apply again."
         isLoading={deleteRule.isPending}

@@ -1,10 +1,9 @@
-import { ActionIcon, Alert, Button, Grid, Group, NativeSelect, Stack } from '@mantine/core';
-import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { Alert, Button, Grid, Group, NativeSelect, Stack } from '@mantine/core';
 import { addBsMonths, convertBsToAd, isYearConfirmed } from '@sarsarti/rules/bikramSambat.js';
 import { buildMonthDays } from '@sarsarti/rules/calendar.js';
 import { BS_MONTH_NAMES } from '@sarsarti/rules/dateFormats.js';
-import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
+import Stepper from '../../components/Stepper.jsx';
 import { useCalendarYear } from '../../state/calendar.js';
 import { getToday } from '../../state/clock.js';
 import DayEditor from './DayEditor.jsx';
@@ -20,21 +19,6 @@ export default function MonthEditor({ index, bsDate, onDateChange, onConfirmYear
   const yearQuery = useCalendarYear(bsDate.year);
   const selectMonth = (changes) =>
     onDateChange(convertBsToAd({ ...bsDate, ...changes, day: 1 }, index.corrections));
-
-  function renderMonthButton(label, icon, monthCount) {
-    const bsMonth = addBsMonths(bsDate, monthCount);
-    return (
-      <ActionIcon
-        aria-label={label}
-        variant="default"
-        size="input-sm"
-        disabled={!bsMonth}
-        onClick={() => selectMonth(bsMonth)}
-      >
-        <Icon path={icon} />
-      </ActionIcon>
-    );
-  }
 
   function renderMonth(calendarYear) {
     const days = buildMonthDays(bsDate, { ...index, ...calendarYear });
@@ -54,15 +38,20 @@ export default function MonthEditor({ index, bsDate, onDateChange, onConfirmYear
   return (
     <Stack>
       <Group gap={6}>
-        {renderMonthButton('Previous month', mdiChevronLeft, -1)}
-        <NativeSelect
-          aria-label="Month"
-          data={MONTH_OPTIONS}
-          value={bsDate.month}
-          onChange={(event) => selectMonth({ month: Number(event.target.value) })}
-        />
-        <YearSelect value={bsDate.year} onChange={(year) => selectMonth({ year })} />
-        {renderMonthButton('Next month', mdiChevronRight, 1)}
+        <Stepper
+          unit="month"
+          previous={addBsMonths(bsDate, -1)}
+          next={addBsMonths(bsDate, 1)}
+          onChange={selectMonth}
+        >
+          <NativeSelect
+            aria-label="Month"
+            data={MONTH_OPTIONS}
+            value={bsDate.month}
+            onChange={(event) => selectMonth({ month: Number(event.target.value) })}
+          />
+          <YearSelect value={bsDate.year} onChange={(year) => selectMonth({ year })} />
+        </Stepper>
         <Button variant="subtle" px="xs" onClick={() => onDateChange(getToday())}>
           Today
         </Button>

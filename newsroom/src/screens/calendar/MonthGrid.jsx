@@ -61,7 +61,7 @@ export default function MonthGrid({ days, selectedDate, onSelect }) {
   }
 
   return (
-    <SimpleGrid cols={7} spacing={4} verticalSpacing={4}>
+    <SimpleGrid cols={7} spacing={{ base: 2, sm: 4 }}>
       {SHORT_WEEKDAY_NAMES.en.map((name) => (
         <Text key={name} size="xs" c="dimmed" ta="center">
           {name}

@@ -1,21 +1,20 @@
 // The decisions that a post is open to, each on one key.
-import { Button, Group, Kbd, Paper, Stack } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Group, Paper, Stack } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useState } from 'react';
 import { getAllowedDecisions, STANDARD_REASONS } from '@sarsarti/rules/moderation.js';
 import { getStoryContent } from '@sarsarti/rules/schemas/post.js';
+import ShortcutButton from '../../components/ShortcutButton.jsx';
 import { useDecidePost } from '../../state/community.js';
 import { getStatusBadge } from './labels.js';
 import ReasonField from './ReasonField.jsx';
-import SuspensionDialog from './SuspensionDialog.jsx';
-import { useShortcuts } from './useShortcuts.js';
+import { askToSuspend } from './suspension.js';
 
 const DECISION_BUTTONS = {
-  approve: { label: 'Approve', shortcut: 'A', color: 'green' },
-  restore: { label: 'Restore', shortcut: 'A', color: 'green' },
-  reject: { label: 'Reject', shortcut: 'R', color: 'red' },
-  remove: { label: 'Remove', shortcut: 'R', color: 'red' },
+  approve: { children: 'Approve', shortcut: 'A', color: 'green' },
+  restore: { children: 'Restore', shortcut: 'A', color: 'green' },
+  reject: { children: 'Reject', shortcut: 'R', color: 'red' },
+  remove: { children: 'Remove', shortcut: 'R', color: 'red' },
 };
 const WITHHOLDING_DECISIONS = ['reject', 'remove'];
 const SPAM_FLAGS = ['link', 'repeat', 'posting_rate'];
@@ -28,80 +27,57 @@ function suggestReason({ reports, flags, language }) {
 
 function getButtonProps(post, decision) {
   const isStillVisible = decision === 'restore' && post.status === 'published';
-  return { ...DECISION_BUTTONS[decision], ...(isStillVisible && { label: 'Keep' }) };
+  return { ...DECISION_BUTTONS[decision], ...(isStillVisible && { children: 'Keep' }) };
 }
 
 function announceDecision(post) {
   notifications.show({ message: `${getStatusBadge(post).label}: ${getStoryContent(post).title}` });
 }
 
-function ShortcutButton({ label, shortcut, disabled, onClick, ...buttonProps }) {
-  useShortcuts(disabled ? [] : [[shortcut, onClick]]);
-  return (
-    <Button
-      h={44}
-      px="sm"
-      flex="auto"
-      aria-keyshortcuts={shortcut}
-      disabled={disabled}
-      onClick={onClick}
-      {...buttonProps}
-    >
-      {label}
-      <Kbd aria-hidden ml="xs" visibleFrom="sm">
-        {shortcut}
-      </Kbd>
-    </Button>
-  );
-}
-
 export default function DecisionPanel({ post }) {
   const [reason, setReason] = useState(suggestReason(post));
-  const [isSuspending, suspensionDialog] = useDisclosure();
   const mutation = useDecidePost({ onDecided: announceDecision });
   const decisions = getAllowedDecisions(post);
   const withholdingDecision = decisions.find((name) => WITHHOLDING_DECISIONS.includes(name));
   const canSuspend = post.author.role === 'member' && post.author.status === 'active';
-  const isBusy = mutation.isPending || isSuspending;
 
   function sendDecision(decision, options) {
     mutation.mutate({ id: post.id, version: post.version, decision, reason, ...options });
   }
 
+  const confirmSuspension = () =>
+    askToSuspend(post.author, {
+      confirmLabel: `Suspend and ${withholdingDecision} the post`,
+      onConfirm: () => sendDecision(withholdingDecision, { suspendAuthor: true }),
+    });
+
   return (
     <Paper p="md">
       <Stack gap="xs">
-        <Group gap="xs">
+        <Group gap="xs" grow preventGrowOverflow={false}>
           {decisions.map((decision) => (
             <ShortcutButton
               key={decision}
-              disabled={isBusy}
-              onClick={() => sendDecision(decision)}
+              disabled={mutation.isPending}
+              onPress={() => sendDecision(decision)}
               {...getButtonProps(post, decision)}
             />
           ))}
           {withholdingDecision && canSuspend && (
             <ShortcutButton
-              label="Suspend"
               shortcut="S"
               variant="default"
-              disabled={isBusy}
-              onClick={suspensionDialog.open}
-            />
+              disabled={mutation.isPending}
+              onPress={confirmSuspension}
+            >
+              Suspend
+            </ShortcutButton>
           )}
         </Group>
         {withholdingDecision && (
           <ReasonField language={post.language} value={reason} onChange={setReason} />
         )}
       </Stack>
-      {isSuspending && (
-        <SuspensionDialog
-          member={post.author}
-          confirmLabel={`Suspend and ${withholdingDecision} the post`}
-          onConfirm={() => sendDecision(withholdingDecision, { suspendAuthor: true })}
-          onClose={suspensionDialog.close}
-        />
-      )}
     </Paper>
   );
 }

@@ -1,5 +1,5 @@
 import { Button, Checkbox, Group, Paper, Table, TextInput } from '@mantine/core';
-import { useDebouncedState, useDisclosure } from '@mantine/hooks';
+import { useDebouncedState } from '@mantine/hooks';
 import { mdiAccountSearchOutline, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { MAX_MEMBER_QUERY_LENGTH } from '@sarsarti/rules/schemas/moderation.js';
@@ -9,15 +9,19 @@ import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useMembers, useUpdateMember } from '../../state/community.js';
 import MemberSummary from './MemberSummary.jsx';
-import SuspensionDialog from './SuspensionDialog.jsx';
+import { askToSuspend } from './suspension.js';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
 function MemberRow({ member }) {
-  const [isSuspending, suspensionDialog] = useDisclosure();
   const update = useUpdateMember();
   const setStatus = (status) => update.mutate({ id: member.id, status });
   const isActive = member.status === 'active';
+  const confirmSuspension = () =>
+    askToSuspend(member, {
+      confirmLabel: 'Suspend member',
+      onConfirm: () => setStatus('suspended'),
+    });
   return (
     <Table.Tr>
       <Table.Td>
@@ -27,18 +31,10 @@ function MemberRow({ member }) {
         <Button
           variant={isActive ? 'default' : 'light'}
           loading={update.isPending}
-          onClick={isActive ? suspensionDialog.open : () => setStatus('active')}
+          onClick={isActive ? confirmSuspension : () => setStatus('active')}
         >
           {isActive ? 'Suspend' : 'Reinstate'}
         </Button>
-        {isSuspending && (
-          <SuspensionDialog
-            member={member}
-            confirmLabel="Suspend member"
-            onConfirm={() => setStatus('suspended')}
-            onClose={suspensionDialog.close}
-          />
-        )}
       </Table.Td>
     </Table.Tr>
   );

@@ -11,13 +11,11 @@ export default function ModerationScreen() {
   return (
     <DeskPage title="Moderation" description="Most urgent first. J and K move between posts.">
       <Tabs defaultValue="waiting" keepMounted={false}>
-        <Tabs.List mb="md" style={{ flexWrap: 'nowrap', overflowX: 'auto' }}>
+        <Tabs.List>
           {MODERATION_VIEWS.map((view) => (
             <Tabs.Tab
               key={view}
               value={view}
-              h={44}
-              flex="none"
               tt="capitalize"
               rightSection={view === 'waiting' && countBadge}
             >

@@ -8,11 +8,11 @@ import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { getNowMs } from '../../state/clock.js';
 import { QUEUE_POLL_INTERVAL_MS, usePosts } from '../../state/community.js';
+import { useShortcuts } from '../../utils/useShortcuts.js';
 import DecisionPanel from './DecisionPanel.jsx';
 import { formatWaitingTime, getStatusBadge, TYPE_LABELS } from './labels.js';
 import PostCard from './PostCard.jsx';
 import PostFindings from './PostFindings.jsx';
-import { useShortcuts } from './useShortcuts.js';
 
 function QueueItem({ post, isSelected, onSelect }) {
   const { label, color } = getStatusBadge(post);
@@ -71,10 +71,10 @@ function useScrollToSelection(postId) {
 
 function PostReview({ posts }) {
   const [selectedIndex, selectIndex] = useSelectedIndex(posts);
-  useShortcuts([
-    ['j', () => selectIndex(selectedIndex + 1)],
-    ['k', () => selectIndex(selectedIndex - 1)],
-  ]);
+  useShortcuts({
+    J: () => selectIndex(selectedIndex + 1),
+    K: () => selectIndex(selectedIndex - 1),
+  });
   const post = posts[selectedIndex];
   const listRef = useScrollToSelection(post.id);
   return (

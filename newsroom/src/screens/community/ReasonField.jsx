@@ -1,10 +1,10 @@
-import { Button, Group, Textarea } from '@mantine/core';
+import { Group, Textarea } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import { STANDARD_REASONS } from '@sarsarti/rules/moderation.js';
 import { MAX_REASON_LENGTH } from '@sarsarti/rules/schemas/moderation.js';
 import { countCharacters } from '@sarsarti/rules/text.js';
+import ShortcutButton from '../../components/ShortcutButton.jsx';
 import { REASON_LABELS } from './labels.js';
-import { useShortcuts } from './useShortcuts.js';
 
 // Leaving the field makes the single-key shortcuts work again.
 const handleKeyDown = getHotkeyHandler(
@@ -14,11 +14,10 @@ const handleKeyDown = getHotkeyHandler(
 /** The reason that an author is given. A number key fills in a standard one in `language`. */
 export default function ReasonField({ language, value, onChange }) {
   const options = Object.entries(STANDARD_REASONS).map(([name, texts], index) => ({
-    digit: index + 1,
+    digit: String(index + 1),
     label: REASON_LABELS[name],
     text: texts[language],
   }));
-  useShortcuts(options.map(({ digit, text }) => [`Digit${digit}`, () => onChange(text)]));
 
   return (
     <>
@@ -35,19 +34,20 @@ export default function ReasonField({ language, value, onChange }) {
       />
       <Group gap={6}>
         {options.map(({ digit, label, text }) => (
-          <Button
+          <ShortcutButton
+            shortcut={digit}
             key={digit}
-            size="compact-sm"
+            size="xs"
             fz="xs"
             fw={500}
             radius="xl"
             variant="light"
             color={text === value ? 'accent' : 'secondary'}
             aria-pressed={text === value}
-            onClick={() => onChange(text)}
+            onPress={() => onChange(text)}
           >
-            {digit} · {label}
-          </Button>
+            {label}
+          </ShortcutButton>
         ))}
       </Group>
     </>

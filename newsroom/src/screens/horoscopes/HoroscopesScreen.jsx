@@ -1,16 +1,15 @@
 import { Tabs } from '@mantine/core';
-import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
-import { formatAdDate, formatBsDate, formatWeekday } from '@sarsarti/rules/dateFormats.js';
+import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { SIGN_DETAILS, SIGNS } from '@sarsarti/rules/signs.js';
 import DateStepper from '../../components/DateStepper.jsx';
 import DeskPage from '../../components/DeskPage.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
-import { useBsCorrections } from '../../state/calendar.js';
-import { useDeskDate } from '../../state/deskDate.js';
+import { useDayLabel, useDeskDate } from '../../state/deskDate.js';
 import { useOverrides, useReadings } from '../../state/horoscopes.js';
+import { LANGUAGE_NAMES } from '../../utils/languageNames.js';
 import ImportPanel from '../shared/ImportPanel.jsx';
 import CompatibilityEditor from './CompatibilityEditor.jsx';
-import ReadingsForm, { LANGUAGE_NAMES } from './ReadingsForm.jsx';
+import ReadingsForm from './ReadingsForm.jsx';
 
 const IMPORT_COLUMNS = [
   { label: 'Date', render: (reading) => formatAdDate(reading.date, 'en') },
@@ -26,26 +25,20 @@ function buildTemplateRows(date) {
   ];
 }
 
-function describeDate(date, corrections) {
-  const bsDate = convertAdToBs(date, corrections);
-  const adText = `${formatWeekday(date, 'en')}, ${formatAdDate(date, 'en')}`;
-  return bsDate ? `${adText} · ${formatBsDate(bsDate, 'en')}` : adText;
-}
-
 export default function HoroscopesScreen() {
   const [date, setDate] = useDeskDate();
-  const corrections = useBsCorrections();
+  const dayLabel = useDayLabel(date);
   const readingsQuery = useReadings(date);
   const overridesQuery = useOverrides();
 
   return (
     <DeskPage
       title="Horoscopes"
-      description={describeDate(date, corrections)}
+      description={dayLabel}
       actions={<DateStepper value={date} onChange={setDate} />}
     >
       <Tabs defaultValue="readings">
-        <Tabs.List mb="md">
+        <Tabs.List>
           <Tabs.Tab value="readings">Readings</Tabs.Tab>
           <Tabs.Tab value="import">Import</Tabs.Tab>
           <Tabs.Tab value="compatibility">Compatibility</Tabs.Tab>

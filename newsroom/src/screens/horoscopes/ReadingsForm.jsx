@@ -7,11 +7,11 @@ import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
 import { readingsRequestSchema, readingTextSchema } from '@sarsarti/rules/schemas/horoscope.js';
 import { getParseOptions } from '@sarsarti/rules/schemas/messages.js';
 import { countSigns, getReadingKey, SIGN_DETAILS, SIGNS } from '@sarsarti/rules/signs.js';
+import KeyHint from '../../components/KeyHint.jsx';
 import { usePublishReadings } from '../../state/horoscopes.js';
 import { useUnsavedEdits } from '../../state/unsavedEdits.js';
+import { LANGUAGE_NAMES } from '../../utils/languageNames.js';
 import PasteBox from './PasteBox.jsx';
-
-export const LANGUAGE_NAMES = { ne: 'Nepali', en: 'English' };
 
 const indexReadings = (readings) =>
   Object.fromEntries(readings.map((reading) => [getReadingKey(reading), reading]));
@@ -52,7 +52,7 @@ function SignFields({ sign, readingsByKey, onChange }) {
 }
 
 export default function ReadingsForm({ date, publishedReadings }) {
-  const publishReadings = usePublishReadings();
+  const publishReadings = usePublishReadings({ onSaved: resetForm });
   const [edits = {}, setEdits, clearEdits] = useUnsavedEdits('horoscopes');
   const [pasteBoxKey, setPasteBoxKey] = useState(0);
   const readingsByKey = { ...indexReadings(publishedReadings), ...edits };
@@ -67,12 +67,7 @@ export default function ReadingsForm({ date, publishedReadings }) {
   }
 
   function publishEdits() {
-    if (!request.success) return;
-    // Unlike an onSuccess option, the promise also clears the edits after the editor leaves the desk.
-    publishReadings
-      .mutateAsync({ date, ...request.data })
-      .then(resetForm)
-      .catch(console.warn);
+    if (request.success) publishReadings.mutate({ date, ...request.data });
   }
 
   return (
@@ -95,15 +90,14 @@ export default function ReadingsForm({ date, publishedReadings }) {
               Discard changes
             </Button>
           )}
-          <Text size="xs" c="dimmed" visibleFrom="sm">
-            Ctrl + Enter
-          </Text>
+
           <Button
             disabled={!request.success}
             loading={publishReadings.isPending}
             onClick={publishEdits}
           >
             Publish
+            <KeyHint>Ctrl+Enter</KeyHint>
           </Button>
         </Group>
       </Paper>

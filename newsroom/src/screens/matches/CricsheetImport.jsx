@@ -18,7 +18,6 @@ export default function CricsheetImport({ onDone }) {
   return (
     <Stack>
       <FileInput
-        size="md"
         label="Cricsheet file"
         description="One T20 or one-day match in JSON. The scorecard credits Cricsheet, and importing a match again replaces it."
         placeholder="Choose a .json file"
@@ -42,7 +41,6 @@ export default function CricsheetImport({ onDone }) {
         </Paper>
       )}
       <Button
-        size="md"
         disabled={!match}
         loading={preview.isPending || importFile.isPending}
         onClick={() => importFile.mutate(preview.variables, { onSuccess: onDone })}

@@ -49,7 +49,7 @@ export default function FixtureForm({ match, onDone }) {
       </SimpleGrid>
       <MatchField form={form} name="title" label="Title (optional)" placeholder="2nd T20" />
       <MatchField form={form} name="venue" label="Venue (optional)" placeholder="Kirtipur" />
-      <Button type="submit" size="md" loading={saveMatch.isPending}>
+      <Button type="submit" loading={saveMatch.isPending}>
         Save match
       </Button>
     </Stack>

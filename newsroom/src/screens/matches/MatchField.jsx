@@ -6,5 +6,5 @@ export default function MatchField({ form, name, Input = TextInput, ...props }) 
   const error = get(form.formState.errors, name);
   // A list typed into one field reports its errors by item.
   const firstError = Array.isArray(error) ? error.find(Boolean) : error;
-  return <Input size="md" error={firstError?.message} {...form.register(name)} {...props} />;
+  return <Input error={firstError?.message} {...form.register(name)} {...props} />;
 }

@@ -1,8 +1,9 @@
 import { ActionIcon, Button, Group, Paper, SimpleGrid, Stack } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import { mdiCricket, mdiPencilOutline, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { Link } from 'react-router';
+import { askToConfirm } from '../../components/confirmation.jsx';
 import DeskPage from '../../components/DeskPage.jsx';
+import { openFormDialog } from '../../components/formDialog.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
@@ -12,21 +13,15 @@ import FixtureForm from './FixtureForm.jsx';
 import MatchSummary from './MatchSummary.jsx';
 import QuickEntryForm from './QuickEntryForm.jsx';
 
-function openDialog(title, Form, match) {
-  const children = <Form match={match} onDone={() => modals.closeAll()} />;
-  modals.open({ title, children, closeOnClickOutside: false });
-}
-
 function MatchCard({ match }) {
   const deleteMatch = useDeleteMatch();
   const name = match.teams.join(' v ');
 
   function confirmDeletion() {
-    modals.openConfirmModal({
-      title: `Delete ${name}?`,
-      children: 'The match and its scorecard leave the app. This cannot be undone.',
-      labels: { confirm: 'Delete match', cancel: 'Cancel' },
-      confirmProps: { color: 'red' },
+    askToConfirm({
+      question: `Delete ${name}?`,
+      consequence: 'The match and its scorecard leave the app. This cannot be undone.',
+      confirmLabel: 'Delete match',
       onConfirm: () => deleteMatch.mutate(match.id),
     });
   }
@@ -40,35 +35,26 @@ function MatchCard({ match }) {
             component={Link}
             to={`/matches/${match.id}`}
             variant={match.status === 'live' ? 'filled' : 'light'}
-            h={44}
             px="sm"
           >
             Scorer
           </Button>
           <Button
             variant="light"
-            h={44}
             px="sm"
             mr="auto"
-            onClick={() => openDialog('Quick entry', QuickEntryForm, match)}
+            onClick={() => openFormDialog('Quick entry', QuickEntryForm, { match })}
           >
             Quick entry
           </Button>
           <ActionIcon
             aria-label="Edit"
             variant="subtle"
-            size={44}
-            onClick={() => openDialog('Edit match', FixtureForm, match)}
+            onClick={() => openFormDialog('Edit match', FixtureForm, { match })}
           >
             <Icon path={mdiPencilOutline} />
           </ActionIcon>
-          <ActionIcon
-            aria-label="Delete"
-            variant="subtle"
-            color="red"
-            size={44}
-            onClick={confirmDeletion}
-          >
+          <ActionIcon aria-label="Delete" variant="subtle" color="red" onClick={confirmDeletion}>
             <Icon path={mdiTrashCanOutline} />
           </ActionIcon>
         </Group>
@@ -99,12 +85,12 @@ export default function MatchesScreen() {
       description="Score ball by ball, or type the score. Readers see each change at once."
       actions={
         <>
-          <Button variant="light" onClick={() => openDialog('Import a match', CricsheetImport)}>
+          <Button variant="light" onClick={() => openFormDialog('Import a match', CricsheetImport)}>
             Import Cricsheet
           </Button>
           <Button
             leftSection={<Icon path={mdiPlus} />}
-            onClick={() => openDialog('New match', FixtureForm)}
+            onClick={() => openFormDialog('New match', FixtureForm)}
           >
             New match
           </Button>

@@ -42,7 +42,7 @@ export default function QuickEntryForm({ match, onDone }) {
         data={STATUS_OPTIONS}
       />
       <MatchField form={form} name="statusText" label="Status text" placeholder="Rain stops play" />
-      <Button type="submit" size="md" loading={saveMatch.isPending}>
+      <Button type="submit" loading={saveMatch.isPending}>
         Update score
       </Button>
     </Stack>

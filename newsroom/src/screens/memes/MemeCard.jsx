@@ -2,7 +2,7 @@ import { Button, Group, Image, Modal, Paper, Stack, Text, Textarea } from '@mant
 import { useDisclosure } from '@mantine/hooks';
 import { getRenditionUrl } from '@sarsarti/rules/images.js';
 import { memeTextSchema } from '@sarsarti/rules/schemas/meme.js';
-import DeleteButton from '../../components/DeleteButton.jsx';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import { getToday } from '../../state/clock.js';
 import { useDeleteMeme, useUpdateMeme } from '../../state/memes.js';
 import { formatTimestamp } from '../../utils/timestampLabels.js';
@@ -18,13 +18,12 @@ function AltTextForm({ meme, onSaved }) {
     >
       <Textarea
         label="Description"
-        size="md"
         rows={5}
         data-autofocus
         error={form.formState.errors.altText?.message}
         {...form.register('altText')}
       />
-      <Button type="submit" size="md" loading={update.isPending}>
+      <Button type="submit" loading={update.isPending}>
         Save changes
       </Button>
     </Stack>
@@ -57,7 +56,7 @@ export default function MemeCard({ meme }) {
           <Button variant="subtle" onClick={editModal.open}>
             Edit
           </Button>
-          <DeleteButton
+          <DestructiveButton
             question="Delete this meme?"
             consequence="It leaves the app, and this cannot be undone."
             isLoading={deletion.isPending}

@@ -50,7 +50,6 @@ function ImageField({ imageUrl, error, isUploading, onSelect }) {
         {(buttonProps) => (
           <Button
             variant="outline"
-            size="md"
             leftSection={<Icon path={mdiImagePlusOutline} />}
             loading={isUploading}
             {...buttonProps}
@@ -62,11 +61,7 @@ function ImageField({ imageUrl, error, isUploading, onSelect }) {
       <Text size="xs" c="dimmed">
         Or drop or paste a JPEG or PNG.
       </Text>
-      {error && (
-        <Input.Error size="md" role="alert">
-          {error}
-        </Input.Error>
-      )}
+      {error && <Input.Error role="alert">{error}</Input.Error>}
     </Stack>
   );
 }
@@ -100,12 +95,11 @@ export default function MemeForm() {
           <Textarea
             label="Description"
             description="Read aloud to readers who cannot see the picture. Include the words on it."
-            size="md"
             rows={3}
             error={errors.altText?.message}
             {...form.register('altText')}
           />
-          <Button type="submit" size="md" loading={creation.isPending} disabled={upload.isPending}>
+          <Button type="submit" loading={creation.isPending} disabled={upload.isPending}>
             Publish meme
           </Button>
         </Stack>

@@ -4,6 +4,7 @@ import { getParseOptions } from '@sarsarti/rules/schemas/messages.js';
 import { packRequestSchema } from '@sarsarti/rules/schemas/pack.js';
 import { getToday } from '../../state/clock.js';
 import { usePublishPack } from '../../state/packs.js';
+import { useUnsavedEdits } from '../../state/unsavedEdits.js';
 import PackStoryList from './PackStoryList.jsx';
 import PackStorySearch from './PackStorySearch.jsx';
 
@@ -31,7 +32,7 @@ const STATUSES = {
 };
 
 function PublishBar({ date, stories, status, onDiscardDraft }) {
-  const publishPack = usePublishPack();
+  const publishPack = usePublishPack({ onSaved: onDiscardDraft });
   const storyIds = stories.map((story) => story.id);
   const { error } = packRequestSchema.safeParse({ storyIds }, getParseOptions('en'));
   const errorMessage = error?.issues[0].message;
@@ -48,7 +49,7 @@ function PublishBar({ date, stories, status, onDiscardDraft }) {
       <Button
         disabled={Boolean(errorMessage) || status === 'published'}
         loading={publishPack.isPending}
-        onClick={() => publishPack.mutate({ date, storyIds }, { onSuccess: onDiscardDraft })}
+        onClick={() => publishPack.mutate({ date, storyIds })}
       >
         Publish pack
       </Button>
@@ -56,8 +57,8 @@ function PublishBar({ date, stories, status, onDiscardDraft }) {
   );
 }
 
-/** `draft` is the edited list of stories, or undefined while nothing is edited. */
-export default function PackBuilder({ pack, draft, onDraftChange }) {
+export default function PackBuilder({ pack }) {
+  const [draft, setDraft, clearDraft] = useUnsavedEdits(`pack:${pack.date}`);
   const isEditable = pack.date >= getToday();
   const isSuggestion = isEditable && pack.status !== 'published';
   const stories = draft ?? (isSuggestion ? pack.suggestedItems : pack.items);
@@ -81,18 +82,15 @@ export default function PackBuilder({ pack, draft, onDraftChange }) {
               date={pack.date}
               stories={stories}
               status={status}
-              onDiscardDraft={() => onDraftChange(undefined)}
+              onDiscardDraft={clearDraft}
             />
           )}
-          <PackStoryList stories={stories} isEditable={isEditable} onChange={onDraftChange} />
+          <PackStoryList stories={stories} isEditable={isEditable} onChange={setDraft} />
         </Paper>
       </Grid.Col>
       {isEditable && (
         <Grid.Col span={{ base: 12, lg: 5 }}>
-          <PackStorySearch
-            packStories={stories}
-            onAdd={(story) => onDraftChange([...stories, story])}
-          />
+          <PackStorySearch packStories={stories} onAdd={(story) => setDraft([...stories, story])} />
         </Grid.Col>
       )}
     </Grid>

@@ -3,16 +3,15 @@ import { useDisclosure } from '@mantine/hooks';
 import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { formatNumber } from '@sarsarti/rules/numbers.js';
 import { computePercentages } from '@sarsarti/rules/polls.js';
-import DeleteButton from '../../components/DeleteButton.jsx';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import { getToday } from '../../state/clock.js';
-import { useDeletePoll, useUpdatePoll } from '../../state/polls.js';
+import { useDeletePoll } from '../../state/polls.js';
+import { formatCount } from '../../utils/countLabels.js';
 import PollForm from './PollForm.jsx';
-
-const formatVoteCount = (count) => `${formatNumber(count, 'en')} ${count === 1 ? 'vote' : 'votes'}`;
 
 function StatusBadge({ date }) {
   if (date > getToday()) return <Badge>Scheduled</Badge>;
-  if (date < getToday()) return <Badge color="gray">Closed</Badge>;
+  if (date < getToday()) return <Badge color="secondary">Closed</Badge>;
   return <Badge color="green">Open now</Badge>;
 }
 
@@ -33,7 +32,6 @@ function OptionResults({ options }) {
 
 export default function PollCard({ poll }) {
   const [isEditing, editModal] = useDisclosure();
-  const update = useUpdatePoll(poll.id);
   const deletion = useDeletePoll();
   const { date, question, options, totalVotes } = poll;
 
@@ -50,14 +48,14 @@ export default function PollCard({ poll }) {
         <OptionResults options={options} />
         <Group gap={4}>
           <Text size="sm" fw={700} flex={1}>
-            {formatVoteCount(totalVotes)}
+            {formatCount(totalVotes, 'vote')}
           </Text>
           <Button variant="subtle" onClick={editModal.open}>
             Edit
           </Button>
-          <DeleteButton
+          <DestructiveButton
             question="Delete this poll?"
-            consequence={`“${question}” and its ${formatVoteCount(totalVotes)} will be gone for good.`}
+            consequence={`“${question}” and its ${formatCount(totalVotes, 'vote')} will be gone for good.`}
             isLoading={deletion.isPending}
             onConfirm={() => deletion.mutate(poll.id)}
           />
@@ -71,8 +69,7 @@ export default function PollCard({ poll }) {
         )}
         <PollForm
           defaultValues={{ date, question, options: options.map(({ label }) => label).join('\n') }}
-          submitLabel="Save changes"
-          mutation={update}
+
           onSaved={editModal.close}
         />
       </Modal>

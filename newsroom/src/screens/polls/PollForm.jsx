@@ -7,7 +7,10 @@ import {
   MIN_POLL_OPTIONS,
   pollFormSchema,
 } from '@sarsarti/rules/schemas/poll.js';
+import KeyHint from '../../components/KeyHint.jsx';
 import { getToday } from '../../state/clock.js';
+import { useSavePoll } from '../../state/polls.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 const OPTION_PRESETS = [
@@ -30,13 +33,20 @@ function getOptionsMessage(error) {
   return `Option ${index + 1}: ${error[index].message}`;
 }
 
-/** `mutation` receives the poll request. `defaultValues.options` has one option per line. */
-export default function PollForm({ defaultValues, submitLabel, mutation, onSaved }) {
+/** `id` is undefined for a new poll. `defaultValues.options` has one option per line. */
+export default function PollForm({ id, defaultValues, onSaved }) {
   const form = useSchemaForm(pollFormSchema, { defaultValues });
+  const clearUnsavedFields = useUnsavedFields(form, `poll:${id ?? 'new'}`);
+  const mutation = useSavePoll(id, {
+    onSaved() {
+      clearUnsavedFields();
+      onSaved();
+    },
+  });
   const { errors } = form.formState;
   const submitForm = form.handleSubmit((request) => {
     if (mutation.isPending) return;
-    mutation.mutate(request, { onSuccess: onSaved, onError: form.showServerErrors });
+    mutation.mutate(request, { onError: form.showServerErrors });
   });
 
   return (
@@ -48,7 +58,6 @@ export default function PollForm({ defaultValues, submitLabel, mutation, onSaved
     >
       <TextInput
         label="Question"
-        size="md"
         autoFocus
         data-autofocus
         error={errors.question?.message}
@@ -57,7 +66,6 @@ export default function PollForm({ defaultValues, submitLabel, mutation, onSaved
       <Textarea
         label="Options"
         description={`One per line, ${MIN_POLL_OPTIONS} to ${MAX_POLL_OPTIONS}.`}
-        size="md"
         rows={5}
         error={getOptionsMessage(errors.options)}
         {...form.register('options')}
@@ -77,12 +85,12 @@ export default function PollForm({ defaultValues, submitLabel, mutation, onSaved
       <TextInput
         label="Date"
         description={describeDate(form.watch('date'))}
-        size="md"
         error={errors.date?.message}
         {...form.register('date')}
       />
-      <Button type="submit" size="md" loading={mutation.isPending}>
-        {submitLabel}
+      <Button type="submit" loading={mutation.isPending}>
+        {id ? 'Save changes' : 'Publish poll'}
+        <KeyHint>Ctrl+Enter</KeyHint>
       </Button>
     </Stack>
   );

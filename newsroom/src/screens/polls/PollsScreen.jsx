@@ -6,7 +6,7 @@ import DeskPage from '../../components/DeskPage.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useDeskDate } from '../../state/deskDate.js';
-import { useCreatePoll, usePolls } from '../../state/polls.js';
+import { usePolls } from '../../state/polls.js';
 import PollCard from './PollCard.jsx';
 import PollForm from './PollForm.jsx';
 
@@ -21,7 +21,6 @@ function findFirstUnusedDate(polls, startDate) {
 function NewPollPanel({ polls }) {
   const [startDate] = useDeskDate();
   const [savedCount, { increment: incrementSavedCount }] = useCounter();
-  const creation = useCreatePoll();
 
   return (
     <Paper p="md">
@@ -31,8 +30,7 @@ function NewPollPanel({ polls }) {
       <PollForm
         key={savedCount}
         defaultValues={{ date: findFirstUnusedDate(polls, startDate), question: '', options: '' }}
-        submitLabel="Publish poll"
-        mutation={creation}
+
         onSaved={incrementSavedCount}
       />
     </Paper>

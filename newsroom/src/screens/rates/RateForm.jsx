@@ -1,8 +1,5 @@
 // One kind's prices for a date, prefilled with the ones in force.
 import { Alert, Button, Group, List, Paper, Stack, Table, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
-import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
-import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { findRateItem, KIND_RULES, listRateItems } from '@sarsarti/rules/rates/catalog.js';
 import {
   findEntryAnomaly,
@@ -10,7 +7,11 @@ import {
   formatPrice,
 } from '@sarsarti/rules/rates/prices.js';
 import { ratePublicationSchema } from '@sarsarti/rules/schemas/rate.js';
+import { askToConfirm } from '../../components/confirmation.jsx';
+import { getToday } from '../../state/clock.js';
 import { useConfirmRates, usePublishRates } from '../../state/rates.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
+import { formatTimestamp } from '../../utils/timestampLabels.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 import { FIELD_LABELS } from './rateLabels.js';
 import RateRow from './RateRow.jsx';
@@ -37,16 +38,18 @@ function listAnomalyMessages(entries, desk) {
 }
 
 function askToConfirmAnomalies(messages, onConfirm) {
-  modals.openConfirmModal({
-    title: 'Are these prices right?',
-    children: (
+  askToConfirm({
+    question: 'Are these prices right?',
+    consequence: (
       <List>
         {messages.map((message) => (
           <List.Item key={message}>{message}</List.Item>
         ))}
       </List>
     ),
-    labels: { confirm: 'Publish anyway', cancel: 'Go back' },
+    confirmLabel: 'Publish anyway',
+    cancelLabel: 'Go back',
+    isDestructive: false,
     onConfirm,
   });
 }
@@ -54,26 +57,27 @@ function askToConfirmAnomalies(messages, onConfirm) {
 function describeLastCheck(rates) {
   if (rates.length === 0) return 'No prices yet. Fill in the ones you have, or import them.';
   const { checkedAt } = findLastCheckedRate(rates);
-  return `Last confirmed ${formatAdDate(toNepalDate(checkedAt), 'en')}, ${toNepalTime(checkedAt)}`;
+  return `Last confirmed ${formatTimestamp(checkedAt, getToday())}`;
 }
 
 export default function RateForm({ kind, desk }) {
-  const publication = usePublishRates();
   const confirmation = useConfirmRates();
   const form = useSchemaForm(ratePublicationSchema, {
     values: buildFormValues(kind, desk),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
+  const clearUnsavedFields = useUnsavedFields(form, `rates:${kind}:${desk.date}`);
+  const publication = usePublishRates({ onSaved: discardEdits });
   const { errors, dirtyFields } = form.formState;
   const isEdited = Boolean(dirtyFields.rates?.some(Boolean));
   const formError = errors.rates?.root ?? errors.rates;
 
-  function sendRates(request) {
-    publication.mutate(request, {
-      onSuccess: () => form.reset(undefined, { keepDirtyValues: false }),
-      onError: form.showServerErrors,
-    });
+  function discardEdits() {
+    form.reset(undefined, { keepDirtyValues: false });
+    clearUnsavedFields();
   }
+
+  const sendRates = (request) => publication.mutate(request, { onError: form.showServerErrors });
 
   function submitRates(request) {
     const messages = listAnomalyMessages(request.rates, desk);
@@ -123,6 +127,11 @@ export default function RateForm({ kind, desk }) {
           {formError?.message ?? describeLastCheck(desk.items)}
         </Text>
         <Group gap="xs" ml="auto">
+          {isEdited && (
+            <Button variant="subtle" onClick={discardEdits}>
+              Discard
+            </Button>
+          )}
           <Button
             variant="light"
             disabled={isEdited || desk.items.length === 0}

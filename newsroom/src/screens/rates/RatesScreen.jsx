@@ -1,16 +1,15 @@
 import { Badge, Button, Modal, Stack, Tabs, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiCheckCircle, mdiCircleOutline, mdiFileUploadOutline } from '@mdi/js';
-import { useSearchParams } from 'react-router';
-import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { RATE_KINDS } from '@sarsarti/rules/rates/catalog.js';
 import { rateKindSchema } from '@sarsarti/rules/schemas/rate.js';
 import DateStepper from '../../components/DateStepper.jsx';
 import DeskPage from '../../components/DeskPage.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
-import { useDeskDate } from '../../state/deskDate.js';
+import { useDayLabel, useDeskDate } from '../../state/deskDate.js';
 import { useRateDesk } from '../../state/rates.js';
+import { useUrlParams } from '../../utils/useUrlParams.js';
 import HeldReadings from './HeldReadings.jsx';
 import RateForm from './RateForm.jsx';
 import RateImport from './RateImport.jsx';
@@ -47,25 +46,22 @@ function KindPanel({ kind, date }) {
 }
 
 export default function RatesScreen() {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const [date] = useDeskDate();
-  const selectedKind = rateKindSchema.catch(RATE_KINDS[0]).parse(searchParams.get('kind'));
+  const [params, updateParams] = useUrlParams();
+  const [date, setDate] = useDeskDate();
+  const dayLabel = useDayLabel(date);
+  const selectedKind = rateKindSchema.catch(RATE_KINDS[0]).parse(params.kind);
   const statuses = useRateDesk(selectedKind, date).data?.statuses;
   const [isImportOpen, importDialog] = useDisclosure();
-
-  function updateSearchParams(changes) {
-    setSearchParams({ ...Object.fromEntries(searchParams), ...changes }, { replace: true });
-  }
 
   return (
     <DeskPage
       title="Rates"
-      description={`Prices for ${formatAdDate(date, 'en')}`}
+      description={dayLabel}
       actions={
         <>
-          <DateStepper value={date} onChange={(newDate) => updateSearchParams({ date: newDate })} />
+          <DateStepper value={date} onChange={setDate} />
           <Button
-            variant="default"
+            variant="light"
             leftSection={<Icon path={mdiFileUploadOutline} />}
             onClick={importDialog.open}
           >
@@ -74,14 +70,12 @@ export default function RatesScreen() {
         </>
       }
     >
-      <Tabs value={selectedKind} onChange={(kind) => updateSearchParams({ kind })}>
-        <Tabs.List mb="md">
+      <Tabs value={selectedKind} onChange={(kind) => updateParams({ kind })}>
+        <Tabs.List>
           {RATE_KINDS.map((kind) => (
             <Tabs.Tab
               key={kind}
               value={kind}
-              h={44}
-              px="xs"
               rightSection={
                 <StatusMark status={statuses?.find((status) => status.kind === kind)} />
               }

@@ -5,6 +5,7 @@ import { mdiDownloadOutline, mdiFileUploadOutline } from '@mdi/js';
 import Icon from '../../components/Icon.jsx';
 import ImportPreview from '../../components/ImportPreview.jsx';
 import { useImport, useImportPreview } from '../../state/imports.js';
+import { formatCount } from '../../utils/countLabels.js';
 
 const PREVIEW_DELAY_MS = 300;
 
@@ -13,11 +14,6 @@ function createTemplateUrl(rows) {
   const quoteCell = (cell) => `"${String(cell).replaceAll('"', '""')}"`;
   const csv = rows.map((cells) => cells.map(quoteCell).join(',')).join('\r\n');
   return `data:text/csv;charset=utf-8,${encodeURIComponent(`\ufeff${csv}\r\n`)}`;
-}
-
-function getImportLabel(rowCount) {
-  if (rowCount === 0) return 'Import';
-  return rowCount === 1 ? 'Import 1 row' : `Import ${rowCount} rows`;
 }
 
 /**
@@ -109,7 +105,7 @@ export default function ImportPanel({
           loading={preview.isPending || importFile.isPending}
           onClick={() => importFile.mutate(preview.variables, { onSuccess: finishImport })}
         >
-          {getImportLabel(validRowCount)}
+          {validRowCount > 0 ? `Import ${formatCount(validRowCount, 'row')}` : 'Import'}
         </Button>
       </Group>
     </Stack>

@@ -1,5 +1,5 @@
 import { Alert, Badge, Box, Button, Group, Paper, Text, ThemeIcon, Title } from '@mantine/core';
-import { modals } from '@mantine/modals';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import Icon from '../../components/Icon.jsx';
 import { getNowMs, getToday } from '../../state/clock.js';
 import { useCheckSource, useDeleteSource, useSaveSource } from '../../state/sources.js';
@@ -30,15 +30,6 @@ function SourceActions({ source, onEdit }) {
   const save = useSaveSource(source.id);
   const deletion = useDeleteSource();
 
-  const confirmRemoval = () =>
-    modals.openConfirmModal({
-      title: `Remove ${source.name}?`,
-      children: <Text>It is no longer checked. What it has already supplied stays.</Text>,
-      labels: { confirm: 'Remove', cancel: 'Cancel' },
-      confirmProps: { color: 'red' },
-      onConfirm: () => deletion.mutate(source.id),
-    });
-
   return (
     <Group gap={0}>
       <Button
@@ -61,15 +52,13 @@ function SourceActions({ source, onEdit }) {
       <Button variant="subtle" px={8} onClick={onEdit}>
         Edit
       </Button>
-      <Button
-        variant="subtle"
-        px={8}
-        color="red"
-        loading={deletion.isPending}
-        onClick={confirmRemoval}
-      >
-        Remove
-      </Button>
+      <DestructiveButton
+        label="Remove"
+        question={`Remove ${source.name}?`}
+        consequence="It is no longer checked. What it has already supplied stays."
+        isLoading={deletion.isPending}
+        onConfirm={() => deletion.mutate(source.id)}
+      />
     </Group>
   );
 }

@@ -16,7 +16,7 @@ const NEW_SOURCE = {
   intervalMinutes: DEFAULT_POLL_INTERVAL_MINUTES,
 };
 
-export default function SourceForm({ source = NEW_SOURCE, onSaved }) {
+export default function SourceForm({ source = NEW_SOURCE, onDone }) {
   const defaultValues = { ...source, category: source.category ?? 'national' };
   const form = useSchemaForm(sourceRequestSchema, { defaultValues });
   const save = useSaveSource(source.id);
@@ -28,7 +28,7 @@ export default function SourceForm({ source = NEW_SOURCE, onSaved }) {
 
   function saveSource(input) {
     const category = kind === 'feed' ? input.category : null;
-    save.mutate({ ...input, category }, { onSuccess: onSaved, onError: form.showServerErrors });
+    save.mutate({ ...input, category }, { onSuccess: onDone, onError: form.showServerErrors });
   }
 
   return (
@@ -60,7 +60,7 @@ export default function SourceForm({ source = NEW_SOURCE, onSaved }) {
         inputMode="numeric"
         {...getFieldProps('intervalMinutes')}
       />
-      <Button type="submit" size="md" loading={save.isPending}>
+      <Button type="submit" loading={save.isPending}>
         Save
       </Button>
     </Stack>

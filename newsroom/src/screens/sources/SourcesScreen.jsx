@@ -1,20 +1,13 @@
 import { Button } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import { mdiAccessPoint, mdiPlus } from '@mdi/js';
 import DeskPage from '../../components/DeskPage.jsx';
+import { openFormDialog } from '../../components/formDialog.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useSources } from '../../state/sources.js';
 import SourceCard from './SourceCard.jsx';
 import SourceForm from './SourceForm.jsx';
-
-function openSourceForm(source) {
-  modals.open({
-    title: source ? 'Edit source' : 'Add a source',
-    children: <SourceForm source={source} onSaved={() => modals.closeAll()} />,
-  });
-}
 
 function SourceList({ sources }) {
   if (sources.length === 0) {
@@ -27,7 +20,11 @@ function SourceList({ sources }) {
     );
   }
   return sources.map((source) => (
-    <SourceCard key={source.id} source={source} onEdit={() => openSourceForm(source)} />
+    <SourceCard
+      key={source.id}
+      source={source}
+      onEdit={() => openFormDialog('Edit source', SourceForm, { source })}
+    />
   ));
 }
 
@@ -38,7 +35,10 @@ export default function SourcesScreen() {
       title="Sources"
       description="News feeds fill the wire, and rate sources keep prices current. Times are Nepal time."
       actions={
-        <Button leftSection={<Icon path={mdiPlus} />} onClick={() => openSourceForm()}>
+        <Button
+          leftSection={<Icon path={mdiPlus} />}
+          onClick={() => openFormDialog('Add a source', SourceForm)}
+        >
           Add a source
         </Button>
       }

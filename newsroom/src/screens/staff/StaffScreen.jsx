@@ -1,7 +1,7 @@
 import { Avatar, Badge, Box, Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
-import { askToConfirm } from '../../components/confirmation.jsx';
 import DeskPage from '../../components/DeskPage.jsx';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import { openFormDialog } from '../../components/formDialog.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
@@ -14,14 +14,6 @@ const getName = (member) => member.displayName || member.address;
 
 function StaffActions({ member, isSelf }) {
   const removal = useRemoveStaffMember();
-  const confirmRemoval = () =>
-    askToConfirm({
-      question: `Remove ${isSelf ? 'yourself' : getName(member)} from the staff?`,
-      consequence:
-        'Access to the newsroom ends at once. The account stays, as a member of the app.',
-      confirmLabel: 'Remove',
-      onConfirm: () => removal.mutate(member.id),
-    });
   return (
     <Group gap={4}>
       <Button
@@ -30,9 +22,13 @@ function StaffActions({ member, isSelf }) {
       >
         Change role
       </Button>
-      <Button variant="subtle" color="red" loading={removal.isPending} onClick={confirmRemoval}>
-        Remove
-      </Button>
+      <DestructiveButton
+        label="Remove"
+        question={`Remove ${isSelf ? 'yourself' : getName(member)} from the staff?`}
+        consequence="Access to the newsroom ends at once. The account stays, as a member of the app."
+        isLoading={removal.isPending}
+        onConfirm={() => removal.mutate(member.id)}
+      />
     </Group>
   );
 }

@@ -79,7 +79,6 @@ export default function PublishPanel({
           {Object.entries(labels).map(([status, label]) => (
             <Button
               key={status}
-              size="md"
               variant={status === 'draft' ? 'light' : 'filled'}
               disabled={isDisabled}
               loading={pendingStatus === status}

@@ -1,25 +1,9 @@
-import { Button, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
+import { Button } from '@mantine/core';
 import { Link, useNavigate } from 'react-router';
+import DestructiveButton from '../../components/DestructiveButton.jsx';
 import StoryStatusBadge from '../../components/story/StoryStatusBadge.jsx';
 import { useDeleteStory, useWithdrawStory } from '../../state/stories.js';
 import { hasBeenPublished } from './storyForm.js';
-
-function DestructiveButton({ label, consequence, isPending, onConfirm }) {
-  const openConfirmation = () =>
-    modals.openConfirmModal({
-      title: `${label} this story?`,
-      children: <Text>{consequence}</Text>,
-      labels: { confirm: label, cancel: 'Cancel' },
-      confirmProps: { color: 'red' },
-      onConfirm,
-    });
-  return (
-    <Button variant="subtle" color="red" loading={isPending} onClick={openConfirmation}>
-      {label}
-    </Button>
-  );
-}
 
 export default function StoryActions({ story, onDeleted }) {
   const navigate = useNavigate();
@@ -37,16 +21,17 @@ export default function StoryActions({ story, onDeleted }) {
       {story.status === 'published' && (
         <DestructiveButton
           label="Withdraw"
+          question="Withdraw this story?"
           consequence="It leaves feeds, search, packs and its public page. You can publish it again."
-          isPending={withdrawal.isPending}
+          isLoading={withdrawal.isPending}
           onConfirm={() => withdrawal.mutate(story.id)}
         />
       )}
       {!hasBeenPublished(story) && (
         <DestructiveButton
-          label="Delete"
+          question="Delete this story?"
           consequence="Readers have not seen it. Deleting it cannot be undone."
-          isPending={deletion.isPending}
+          isLoading={deletion.isPending}
           onConfirm={() => deletion.mutate(story.id, { onSuccess: handleDeleted })}
         />
       )}

@@ -1,8 +1,8 @@
-import { Fieldset, Flex, Stack, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
+import { Fieldset, Flex, Stack } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useNavigate } from 'react-router';
 import { CORRECTABLE_FIELDS } from '@sarsarti/rules/schemas/deskStory.js';
+import { askToConfirm } from '../../components/confirmation.jsx';
 import DeskPage from '../../components/DeskPage.jsx';
 import CardPreview, { CARD_WIDTH } from '../../components/story/CardPreview.jsx';
 import { getToday } from '../../state/clock.js';
@@ -23,16 +23,11 @@ const SAVED_MESSAGES = {
 
 function confirmBreakingNews({ title, status }, onConfirm) {
   const isScheduled = status === 'scheduled';
-  modals.openConfirmModal({
-    title: 'Send a breaking news alert?',
-    children: (
-      <Text>
-        Everyone who follows breaking news is alerted to “{title}”{' '}
-        {isScheduled ? 'when it is published' : 'now'}. An alert cannot be recalled.
-      </Text>
-    ),
-    labels: { confirm: `${isScheduled ? 'Schedule' : 'Publish'} and alert`, cancel: 'Cancel' },
-    confirmProps: { color: 'red' },
+  const alertTime = isScheduled ? 'when it is published' : 'now';
+  askToConfirm({
+    question: 'Send a breaking news alert?',
+    consequence: `Everyone who follows breaking news is alerted to “${title}” ${alertTime}. An alert cannot be recalled.`,
+    confirmLabel: `${isScheduled ? 'Schedule' : 'Publish'} and alert`,
     onConfirm,
   });
 }

@@ -1,10 +1,9 @@
 import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { HeadlineField, SummaryField } from '../../components/story/CardTextFields.jsx';
 import { CATEGORY_OPTIONS } from '../../components/story/categoryOptions.js';
+import { LANGUAGE_NAMES } from '../../utils/languageNames.js';
 import GalleryField from './GalleryField.jsx';
 import { detectStoryLanguage, getFieldProps } from './storyForm.js';
-
-const LANGUAGE_NAMES = { ne: 'Nepali', en: 'English' };
 
 export default function StoryFields({ form, upload }) {
   const values = form.watch();

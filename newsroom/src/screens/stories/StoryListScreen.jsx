@@ -1,7 +1,7 @@
 import { Badge, Button, Chip, Group, NavLink, Paper, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { mdiMagnify, mdiNewspaperVariantOutline, mdiPlus } from '@mdi/js';
-import { Link, useSearchParams } from 'react-router';
+import { Link } from 'react-router';
 import { CATEGORY_NAMES } from '@sarsarti/rules/categoryNames.js';
 import DeskPage from '../../components/DeskPage.jsx';
 import Icon from '../../components/Icon.jsx';
@@ -12,6 +12,7 @@ import StoryStatusBadge, { STATUS_BADGES } from '../../components/story/StorySta
 import { getToday } from '../../state/clock.js';
 import { useStories } from '../../state/stories.js';
 import { formatTimestamp } from '../../utils/timestampLabels.js';
+import { useUrlParams } from '../../utils/useUrlParams.js';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -83,11 +84,10 @@ function StoryList({ stories, isFiltered }) {
 }
 
 export default function StoryListScreen() {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const filters = { q: searchParams.get('q') ?? '', status: searchParams.get('status') ?? '' };
+  const [params, changeFilters] = useUrlParams();
+  const filters = { q: params.q ?? '', status: params.status ?? '' };
   const [q] = useDebouncedValue(filters.q, SEARCH_DEBOUNCE_MS);
   const query = useStories({ ...filters, q });
-  const changeFilters = (changes) => setSearchParams({ ...filters, ...changes }, { replace: true });
 
   return (
     <DeskPage

@@ -30,7 +30,6 @@ export default function ProgressBanner({ tasks }) {
       {nextTask && (
         <ShortcutButton
           shortcut="N"
-          size="md"
           px="md"
           w={{ base: '100%', xs: 'auto' }}
           bg="var(--onBannerColor)"

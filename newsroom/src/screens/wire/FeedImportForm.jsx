@@ -41,7 +41,6 @@ function FeedPreview({ file, result: { items, problems }, onImported }) {
         ))}
       </Stack>
       <Button
-        size="md"
         disabled={newItems.length === 0}
         loading={feedImport.isPending}
         onClick={() => feedImport.mutate(file, { onSuccess: onImported })}

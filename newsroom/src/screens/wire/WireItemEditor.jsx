@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useNavigate } from 'react-router';
 import { getParseOptions } from '@sarsarti/rules/schemas/messages.js';
 import { wireAcceptanceSchema } from '@sarsarti/rules/schemas/wire.js';
+import ShortcutButton from '../../components/ShortcutButton.jsx';
 import CardPreview, { CARD_WIDTH } from '../../components/story/CardPreview.jsx';
 import { HeadlineField, SummaryField } from '../../components/story/CardTextFields.jsx';
 import { CATEGORY_OPTIONS } from '../../components/story/categoryOptions.js';
@@ -11,8 +12,7 @@ import { getToday } from '../../state/clock.js';
 import { useUnsavedEdits } from '../../state/unsavedEdits.js';
 import { useWireAcceptance } from '../../state/wire.js';
 import { formatTimestamp } from '../../utils/timestampLabels.js';
-import ShortcutButton from './ShortcutButton.jsx';
-import { useShortcuts } from './useShortcuts.js';
+import { useShortcuts } from '../../utils/useShortcuts.js';
 
 function ItemSource({ item }) {
   return (
@@ -93,7 +93,7 @@ export default function WireItemEditor({ item, onPublish, onDismiss }) {
     drafting.mutate({ ...edits, id: item.id, status: 'draft' }, { onSuccess: handleDrafted });
   }
 
-  useShortcuts({ KeyE: () => titleRef.current.focus() });
+  useShortcuts({ E: () => titleRef.current.focus() });
   const handleFieldKeyDown = getHotkeyHandler([
     ['mod+Enter', publishItem],
     ['Escape', () => document.activeElement.blur()],
@@ -108,17 +108,11 @@ export default function WireItemEditor({ item, onPublish, onDismiss }) {
     <Flex flex={1} miw={0} gap="md" wrap="wrap" align="start">
       <Stack flex="999 1 320px" miw={0} gap="sm">
         <Group gap={6} grow preventGrowOverflow={false}>
-          <ShortcutButton
-            shortcut="P"
-            size="md"
-            disabled={drafting.isPending}
-            onPress={publishItem}
-          >
+          <ShortcutButton shortcut="P" disabled={drafting.isPending} onPress={publishItem}>
             Publish
           </ShortcutButton>
           <ShortcutButton
             shortcut="X"
-            size="md"
             variant="default"
             disabled={drafting.isPending}
             onPress={onDismiss}
@@ -127,7 +121,6 @@ export default function WireItemEditor({ item, onPublish, onDismiss }) {
           </ShortcutButton>
           <ShortcutButton
             shortcut="O"
-            size="md"
             variant="default"
             loading={drafting.isPending}
             onPress={openAsDraft}

@@ -1,7 +1,7 @@
 import { Group, NavLink, Paper, Stack, Text } from '@mantine/core';
 import { useEffect, useRef } from 'react';
 import QueryContent from '../../components/QueryContent.jsx';
-import ShortcutButton from './ShortcutButton.jsx';
+import ShortcutButton from '../../components/ShortcutButton.jsx';
 
 // Leaves the previous item in view above the selected one.
 const SCROLL_MARGIN = 90;

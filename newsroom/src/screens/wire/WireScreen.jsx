@@ -4,10 +4,10 @@ import { mdiCheckAll, mdiTrayArrowUp, mdiUndoVariant } from '@mdi/js';
 import DeskPage from '../../components/DeskPage.jsx';
 import Icon from '../../components/Icon.jsx';
 import QueryContent from '../../components/QueryContent.jsx';
+import ShortcutButton from '../../components/ShortcutButton.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useWireItems, useWireTriage } from '../../state/wire.js';
 import FeedImportForm from './FeedImportForm.jsx';
-import ShortcutButton from './ShortcutButton.jsx';
 import WireItemEditor from './WireItemEditor.jsx';
 import WireQueue from './WireQueue.jsx';
 

@@ -9,7 +9,7 @@ function EventField({ form, field: { name, label, kind, options, suggestions }, 
   const listId = useId();
   const props = { form, name, label, 'data-autofocus': isFirst || undefined };
   if (options) return <MatchField {...props} Input={NativeSelect} data={options} />;
-  if (kind === 'checkbox') return <Checkbox size="md" label={label} {...form.register(name)} />;
+  if (kind === 'checkbox') return <Checkbox label={label} {...form.register(name)} />;
   if (kind !== 'text') return <MatchField {...props} inputMode="numeric" autoComplete="off" />;
   return (
     <>
@@ -62,13 +62,11 @@ export default function EventForm({ state, event, onSave, onRemove }) {
       {refusal && <Alert color="red">{refusal.message}</Alert>}
       <Group grow>
         {onRemove && (
-          <Button size="md" variant="light" color="red" onClick={() => showRefusal(onRemove())}>
+          <Button variant="light" color="red" onClick={() => showRefusal(onRemove())}>
             Remove
           </Button>
         )}
-        <Button type="submit" size="md">
-          Save
-        </Button>
+        <Button type="submit">Save</Button>
       </Group>
     </Stack>
   );

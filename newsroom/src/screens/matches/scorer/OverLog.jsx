@@ -1,6 +1,7 @@
 import { Button, Group, Paper, Stack, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { countTotalRuns, sumBy, summarizeBall } from '@sarsarti/rules/cricket/balls.js';
+import { formatCount } from '../../../utils/countLabels.js';
 import { EVENT_FORMS } from './eventForms.js';
 
 const RECENT_OVER_COUNT = 5;
@@ -24,7 +25,7 @@ function Over({ title, balls, onSelect }) {
   return (
     <Stack gap={2} role="group" aria-label={title}>
       <Text size="xs" c="dimmed">
-        {`${title} · ${balls.at(-1).bowler} · ${runs} ${runs === 1 ? 'run' : 'runs'}`}
+        {`${title} · ${balls.at(-1).bowler} · ${formatCount(runs, 'run')}`}
       </Text>
       <Group gap={4}>
         {balls.map((ball, index) => {
@@ -69,19 +70,13 @@ export default function OverLog({ state, events, onSelect }) {
           <Over key={over.balls[0].id} {...over} onSelect={onSelect} />
         ))}
         {visibleOvers.length < overs.length && (
-          <Button variant="subtle" h={44} onClick={() => setIsExpanded(true)}>
+          <Button variant="subtle" onClick={() => setIsExpanded(true)}>
             Show earlier overs
           </Button>
         )}
         {rulings.length > 0 && <Title order={3}>Other entries</Title>}
         {rulings.map((event) => (
-          <Button
-            key={event.id}
-            variant="default"
-            h={44}
-            justify="start"
-            onClick={() => onSelect(event)}
-          >
+          <Button key={event.id} variant="default" justify="start" onClick={() => onSelect(event)}>
             {[EVENT_FORMS[event.type].title, event.batter ?? event.runs].filter(Boolean).join(': ')}
           </Button>
         ))}

@@ -66,7 +66,6 @@ export function PlayerPicker({ innings, vacantRole, candidates, onChoose }) {
           <Button
             key={name}
             variant="default"
-            h={44}
             px="xs"
             justify="space-between"
             rightSection={

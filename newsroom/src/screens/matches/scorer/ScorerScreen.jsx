@@ -66,13 +66,7 @@ function Scorer({ scorebook }) {
       {editedEvent && (
         <EventDialog scorer={scorer} event={editedEvent} onClose={() => setEditedEvent(null)} />
       )}
-      <Modal
-        opened={isEditingSetup}
-        title="Squads and toss"
-        size="lg"
-        closeOnClickOutside={false}
-        onClose={closeSetup}
-      >
+      <Modal opened={isEditingSetup} title="Squads and toss" size="lg" onClose={closeSetup}>
         <SetupForm scorebook={scorebook} onDone={closeSetup} />
       </Modal>
     </SimpleGrid>

@@ -7,7 +7,7 @@ import {
 } from '@sarsarti/rules/cricket/matchState.js';
 import { matchEventSchema } from '@sarsarti/rules/schemas/matchEvent.js';
 import { EVENT_FORMS } from './eventForms.js';
-import Keypad, { HotkeyButton } from './Keypad.jsx';
+import Keypad, { ScorerButton } from './Keypad.jsx';
 import { PlayerCards, PlayerPicker } from './Players.jsx';
 import { usePlayerSelection } from './usePlayerSelection.js';
 
@@ -19,18 +19,18 @@ function MoreMenu({ disabled, onRuling, onEditSetup }) {
   return (
     <Menu position="bottom-end">
       <Menu.Target>
-        <Button variant="default" h={44} disabled={disabled}>
+        <Button variant="default" disabled={disabled}>
           More
         </Button>
       </Menu.Target>
       <Menu.Dropdown>
         {RULING_TYPES.map((type) => (
-          <Menu.Item key={type} h={44} onClick={() => onRuling(type)}>
+          <Menu.Item key={type} onClick={() => onRuling(type)}>
             {EVENT_FORMS[type].title}
           </Menu.Item>
         ))}
         <Menu.Divider />
-        <Menu.Item h={44} disabled={!onEditSetup} onClick={onEditSetup}>
+        <Menu.Item disabled={!onEditSetup} onClick={onEditSetup}>
           Squads and toss
         </Menu.Item>
       </Menu.Dropdown>
@@ -64,7 +64,7 @@ export default function ScoringControls({ scorer, disabled, onDraft, onEditSetup
   return (
     <>
       {isInPlay && areScoresLevel(state) && (
-        <Button h={44} onClick={() => addEvent('result', { kind: 'tie' })}>
+        <Button onClick={() => addEvent('result', { kind: 'tie' })}>
           No super over: declare a tie
         </Button>
       )}
@@ -84,16 +84,16 @@ export default function ScoringControls({ scorer, disabled, onDraft, onEditSetup
         />
       )}
       <SimpleGrid cols={3} spacing={8}>
-        <HotkeyButton
+        <ScorerButton
           label="Undo"
-          hotkey="U"
+          shortcut="U"
           variant="default"
           disabled={disabled || events.length === 0}
           onPress={undoLastEvent}
         />
-        <HotkeyButton
+        <ScorerButton
           label="Swap strike"
-          hotkey="S"
+          shortcut="S"
           variant="default"
           disabled={disabled || !isInPlay}
           onPress={() =>

@@ -58,7 +58,7 @@ export default function SetupForm({ scorebook, onDone }) {
           data={TOSS_DECISIONS}
         />
       </SimpleGrid>
-      <Button type="submit" size="md" loading={saveSetup.isPending}>
+      <Button type="submit" loading={saveSetup.isPending}>
         Save squads and toss
       </Button>
     </Stack>

@@ -1,0 +1,1 @@
+export const LANGUAGE_NAMES = { ne: 'Nepali', en: 'English' };
