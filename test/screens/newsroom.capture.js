@@ -11,8 +11,6 @@ import {
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots/newsroom');
 
-test.describe.configure({ timeout: 600_000 });
-
 async function saveScreenshots(page, name) {
   const fullPage = !(await page.getByRole('dialog').isVisible());
   for (const colorScheme of COLOR_SCHEMES) {

@@ -8,6 +8,7 @@ export default function DestructiveButton({ label = 'Delete', isLoading, ...conf
       variant="subtle"
       color="red"
       px="sm"
+      flex="none"
       loading={isLoading}
       onClick={() => askToConfirm({ confirmLabel: label, ...confirmation })}
     >

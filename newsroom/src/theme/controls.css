@@ -9,7 +9,6 @@
 
 .mantine-Input-wrapper {
   --input-height-sm: var(--controlSize);
-  --input-padding-y-sm: 7px;
 }
 
 /* Safari on iPhone zooms the page when a field with smaller text takes the focus. */
@@ -19,6 +18,15 @@
   &:focus {
     box-shadow: 0 0 0 1px var(--input-bd);
   }
+}
+
+.mantine-Textarea-input {
+  padding-block: 7px;
+}
+
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--muted);
 }
 
 .mantine-InputWrapper-label {

@@ -52,7 +52,7 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { size: 'var(--controlSize)' } },
     Badge: { defaultProps: { variant: 'light', tt: 'none', size: 'lg', lts: 0 } },
     Checkbox: { defaultProps: { radius: 'sm', iconColor: 'var(--onAccent)' } },
-    CloseButton: { defaultProps: { 'aria-label': 'Close' } },
+    CloseButton: { defaultProps: { 'aria-label': 'Close', iconSize: 20 } },
     Modal: {
       // A stray click must not discard what was typed in a dialog.
       defaultProps: { centered: true, radius: 'xl', closeOnClickOutside: false },

@@ -64,11 +64,11 @@ function RuleForm({ corrections }) {
         name="weekdays"
         render={({ field }) => (
           <Checkbox.Group label="Days off" error={errors.weekdays?.message} {...field}>
-            <Group mt={4} mb="xs">
+            <SimpleGrid cols={2} verticalSpacing={6} mt={4} mb="xs">
               {WEEKDAY_NAMES.en.map((name, weekday) => (
                 <Checkbox key={name} label={name} value={String(weekday)} />
               ))}
-            </Group>
+            </SimpleGrid>
           </Checkbox.Group>
         )}
       />

@@ -44,6 +44,7 @@ function MonthLengthsForm({ year, corrections }) {
             key={name}
             label={name}
             description={describeMonthStart(index + 1)}
+            inputWrapperOrder={['label', 'input', 'description', 'error']}
             inputMode="numeric"
             error={errors?.[index]?.message}
             {...form.register(`monthLengths.${index}`, { deps: 'monthLengths' })}

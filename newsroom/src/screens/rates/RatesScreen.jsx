@@ -1,6 +1,6 @@
 import { Badge, Button, Modal, Stack, Tabs, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiCheckCircle, mdiCircleOutline, mdiFileUploadOutline } from '@mdi/js';
+import { mdiCheckCircle, mdiCircleOutline } from '@mdi/js';
 import { RATE_KINDS } from '@sarsarti/rules/rates/catalog.js';
 import { rateKindSchema } from '@sarsarti/rules/schemas/rate.js';
 import DateStepper from '../../components/DateStepper.jsx';
@@ -60,11 +60,7 @@ export default function RatesScreen() {
       actions={
         <>
           <DateStepper value={date} onChange={setDate} />
-          <Button
-            variant="light"
-            leftSection={<Icon path={mdiFileUploadOutline} />}
-            onClick={importDialog.open}
-          >
+          <Button variant="light" onClick={importDialog.open}>
             Import
           </Button>
         </>

@@ -32,7 +32,15 @@ export function PlayerCards({ innings, players, onVacate }) {
               <Text size="xs" c="dimmed">
                 {label}
               </Text>
-              <Text size="sm" fw={700} truncate c={role === 'striker' ? 'accent' : undefined}>
+              {/* The fixed height keeps the keypad still when a name changes. */}
+              <Text
+                size="sm"
+                fw={700}
+                lh="20px"
+                h={40}
+                lineClamp={2}
+                c={role === 'striker' ? 'accent' : undefined}
+              >
                 {name ?? '–'}
               </Text>
               <Text size="sm" c="secondary">
