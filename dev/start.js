@@ -42,7 +42,7 @@ await seedDemoContent(services, sourceServer);
 const serverUrl = settings.publicUrl;
 const newsroomUrl = `${serverUrl}/newsroom/`;
 const server = await startServer(services, { host: '127.0.0.1' });
-const jobRunner = await startJobRunner(services);
+const jobRunner = startJobRunner(services);
 const demoMatch = startDemoMatch(services);
 const preview = await startPreview(
   { serverUrl, newsroomUrl, standIns: ['adSlot', 'push'] },

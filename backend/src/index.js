@@ -5,8 +5,8 @@ import { startJobRunner } from './jobs/runner.js';
 import { startServer } from './server.js';
 
 const services = createAdapters(loadSettings());
-const server = await startServer(services);
-const jobRunner = await startJobRunner(services);
+const server = await startServer(services, { host: services.settings.host });
+const jobRunner = startJobRunner(services);
 services.logger.info({ port: server.port }, 'Server listening');
 
 async function shutDown(signal) {

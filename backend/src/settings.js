@@ -48,6 +48,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters or digits')
     .optional(),
+  HOST: z.union([z.ipv4(), z.ipv6()], 'must be an IP address such as 127.0.0.1').optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(100).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(5).default(0),
@@ -81,6 +82,7 @@ export function parseSettings(environment) {
     },
     androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     appleTeamId: data.APPLE_TEAM_ID,
+    host: data.HOST,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
   };

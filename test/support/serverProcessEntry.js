@@ -11,7 +11,7 @@ clock.set(now);
 
 const services = createAdapters(parseSettings(environment), { clock });
 const server = await startServer(services, { host: '127.0.0.1' });
-if (runsJobs) await startJobRunner(services);
+if (runsJobs) startJobRunner(services);
 
 process.once('SIGTERM', async () => {
   await server.stop({ timeoutMs: 0 });

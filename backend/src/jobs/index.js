@@ -5,6 +5,7 @@ import { activityJobs } from './activity.js';
 import { authJobs } from './auth.js';
 import { communityJobs } from './community.js';
 import { notificationJobs } from './notifications.js';
+import { queueJobs } from './queue.js';
 import { sourceJobs } from './sources.js';
 import { storyJobs } from './stories.js';
 
@@ -14,6 +15,7 @@ export const jobs = [
   ...authJobs,
   ...communityJobs,
   ...notificationJobs,
+  ...queueJobs,
   ...sourceJobs,
   ...storyJobs,
 ];
