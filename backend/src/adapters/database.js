@@ -12,6 +12,9 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that vanishes without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // Prisma sends and reads timestamps without an offset, so the session must be in UTC.
     options: '-c TimeZone=UTC',
   });

@@ -37,3 +37,11 @@ export class RateLimitError extends ApiError {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+export class DatabaseUnavailableError extends ApiError {
+  retryAfterSeconds = 5;
+
+  constructor() {
+    super(503, 'database_unavailable', 'Sarsarti is unavailable for a moment. Try again shortly.');
+  }
+}

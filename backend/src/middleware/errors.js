@@ -1,5 +1,6 @@
 // The one error handler: every failure leaves as { error: { code, message, fields? } }.
-import { ApiError, NotFoundError } from '../lib/errors.js';
+import { isTemporaryDatabaseError } from '../lib/databaseErrors.js';
+import { ApiError, DatabaseUnavailableError, NotFoundError } from '../lib/errors.js';
 
 export function rejectUnknownRoute() {
   throw new NotFoundError('Route');
@@ -11,6 +12,10 @@ function toApiError(error, logger) {
   if (error.status === 404) return new NotFoundError('File');
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, 'bad_request', 'The request is malformed.');
+  }
+  if (isTemporaryDatabaseError(error)) {
+    logger.warn({ error }, 'Database unavailable');
+    return new DatabaseUnavailableError();
   }
   logger.error({ error }, 'Request failed');
   return new ApiError(500, 'internal_error', 'Something went wrong on our side. Try again.');

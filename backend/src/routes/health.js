@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError } from '../lib/errors.js';
+import { DatabaseUnavailableError } from '../lib/errors.js';
 
 export const healthRoutes = [
   {
@@ -13,7 +13,7 @@ export const healthRoutes = [
         await db.$queryRaw`SELECT 1`;
       } catch (error) {
         logger.error({ error }, 'Health check failed');
-        throw new ApiError(503, 'database_unavailable', 'The database is unreachable.');
+        throw new DatabaseUnavailableError();
       }
       return { status: 'ok' };
     },
