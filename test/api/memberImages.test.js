@@ -26,7 +26,11 @@ describe("members' images", () => {
   const publishPost = () => insertPublishedPost(server, author, { imageUrl });
   const rejectPost = async () =>
     applyDecision(server, await insertPendingPost(server, author, { imageUrl }), 'reject');
-  const isStored = (url) => existsSync(server.services.mediaStore.getDirectory(parseMediaId(url)));
+
+  async function isStoredAfterJobs(url) {
+    await server.runQueuedJobs();
+    return existsSync(server.services.mediaStore.getDirectory(parseMediaId(url)));
+  }
 
   function runCleanupAfter(durationMs) {
     server.clock.advance(durationMs);
@@ -76,13 +80,16 @@ describe("members' images", () => {
 
   it("deletes a deleted post's image", async () => {
     await author.delete(`/posts/${(await publishPost()).id}`);
-    assert.deepEqual([await fetchStatus(imageUrl), isStored(imageUrl)], [404, false]);
+    assert.deepEqual(
+      [await fetchStatus(imageUrl), await isStoredAfterJobs(imageUrl)],
+      [404, false],
+    );
   });
 
   it('deletes the image that a resubmission replaces', async () => {
     const post = await applyDecision(server, await publishPost(), 'remove');
     await author.put(`/posts/${post.id}`, { ...post, imageUrl: await uploadImage(author) });
-    assert.ok(!isStored(imageUrl));
+    assert.ok(!(await isStoredAfterJobs(imageUrl)));
   });
 
   it('withholds an image as soon as the account is deleted', async () => {
@@ -93,17 +100,17 @@ describe("members' images", () => {
 
   it("deletes a member's unused upload after a day", async () => {
     await runCleanupAfter(23 * HOUR_MS);
-    assert.ok(isStored(imageUrl));
+    assert.ok(await isStoredAfterJobs(imageUrl));
     await runCleanupAfter(2 * HOUR_MS);
-    assert.ok(!isStored(imageUrl));
+    assert.ok(!(await isStoredAfterJobs(imageUrl)));
   });
 
   it("keeps an editor's unused upload for two weeks", async () => {
     const editorImageUrl = await uploadImage(await server.createUser({ role: 'editor' }));
     await runCleanupAfter(13 * DAY_MS);
-    assert.ok(isStored(editorImageUrl));
+    assert.ok(await isStoredAfterJobs(editorImageUrl));
     await runCleanupAfter(2 * DAY_MS);
-    assert.ok(!isStored(editorImageUrl));
+    assert.ok(!(await isStoredAfterJobs(editorImageUrl)));
   });
 
   it('keeps serving post images, avatars and editorial images', async () => {

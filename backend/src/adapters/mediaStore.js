@@ -11,7 +11,9 @@ export function createMediaStore({ mediaDirectory }) {
     async save(mediaId, files) {
       const directory = getDirectory(mediaId);
       await mkdir(directory, { recursive: true });
-      await Promise.all(files.map(({ name, data }) => writeFile(path.join(directory, name), data)));
+      await Promise.all(
+        files.map(({ name, data }) => writeFile(path.join(directory, name), data, { flush: true })),
+      );
     },
     remove: (mediaId) => rm(getDirectory(mediaId), { recursive: true, force: true }),
   };

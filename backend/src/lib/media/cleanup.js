@@ -1,5 +1,7 @@
 // Deletes images that nothing refers to.
 import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+import { enqueueJob, LOW_PRIORITY } from '../jobQueue.js';
+import { runInTransaction } from '../transaction.js';
 
 const MEMBER_RETENTION_DAYS = 1;
 // An editor's unsaved draft may refer to an upload for days.
@@ -14,10 +16,17 @@ const UNUSED_IMAGE_FILTER = {
   wireItems: { none: {} },
 };
 
-/** Call this outside a transaction, because a rollback cannot restore the files. */
-export async function deleteImageIfUnused({ db, mediaStore }, id) {
-  const { count } = await db.media.deleteMany({ where: { id, ...UNUSED_IMAGE_FILTER } });
-  if (count > 0) await mediaStore.remove(id);
+export const deleteImageFiles = ({ mediaStore }, { id }) => mediaStore.remove(id);
+
+/** A job deletes the files after the commit, and retries while MEDIA_DIR is unwritable. */
+export function deleteImageIfUnused(services, id) {
+  return runInTransaction(services, async (transaction) => {
+    const { count } = await transaction.db.media.deleteMany({
+      where: { id, ...UNUSED_IMAGE_FILTER },
+    });
+    if (count === 0) return;
+    await enqueueJob(transaction, 'deleteImageFiles', { id }, { priority: LOW_PRIORITY });
+  });
 }
 
 export async function deleteUnusedImages(services) {

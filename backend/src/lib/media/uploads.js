@@ -10,13 +10,14 @@ export async function storeImage(services, { buffer, uploaderId }) {
   const { db, clock, logger, mediaStore, settings } = services;
   const { files, ...attributes } = await createRenditions(buffer);
   const id = randomBytes(16).toString('hex');
+  // The row comes first, so that the cleanup job finds the files of an interrupted upload.
+  await db.media.create({ data: { id, uploaderId, createdAt: clock.now(), ...attributes } });
   try {
     await mediaStore.save(id, files);
   } catch (error) {
     logger.error({ error }, 'Writing to MEDIA_DIR failed');
     throw new ApiError(503, 'storage_unavailable', 'The image could not be stored. Try again.');
   }
-  await db.media.create({ data: { id, uploaderId, createdAt: clock.now(), ...attributes } });
   return { id, imageUrl: buildImageUrl(settings.publicUrl, id) };
 }
 
