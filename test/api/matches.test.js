@@ -18,7 +18,7 @@ describe('matches', () => {
 
   describe('the list', () => {
     test('has live matches, then fixtures by time, then results', async () => {
-      const finished = await createFixture(editor);
+      const finished = await createFixture(editor, { startsAt: '2027-01-06T00:00:00Z' });
       const later = await createFixture(editor, { startsAt: '2027-02-02T00:00:00Z' });
       const sooner = await createFixture(editor, { startsAt: '2027-02-01T00:00:00Z' });
       const live = await createScoredMatch(editor, [1]);

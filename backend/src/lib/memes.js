@@ -28,9 +28,17 @@ export function listMemes(services, { cursor }) {
   });
 }
 
+/** Repeating a publication returns the same meme. */
 export function publishMeme(services, { actor, imageUrl, altText }) {
   return runInTransaction(services, async (transaction) => {
+    // The claim locks the image's row, so concurrent repetitions run one at a time.
     const [mediaId] = await claimEditorialImages(transaction, [imageUrl], 'imageUrl');
+    const existingMeme = await transaction.db.meme.findFirst({
+      where: { mediaId, altText },
+      include: MEDIA_INCLUDE,
+    });
+    if (existingMeme) return serializeMeme(services, existingMeme);
+
     const meme = await transaction.db.meme.create({
       data: { mediaId, altText, publishedAt: services.clock.now() },
       include: MEDIA_INCLUDE,

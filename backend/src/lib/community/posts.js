@@ -43,6 +43,11 @@ async function getReplayedPost({ db }, key, { fields, category }) {
   return post;
 }
 
+function isRepeatedResubmission(post, { queuedAt, ...columns }) {
+  const isUnchanged = ([name, value]) => isDeepStrictEqual(post[name], value);
+  return post.isResubmission && Object.entries(columns).every(isUnchanged);
+}
+
 async function lockOwnPost(services, { viewer, id }) {
   const post = await lockPost(services, id);
   if (post?.authorId !== viewer.id) throw new NotFoundError('Post');
@@ -75,30 +80,32 @@ export async function createPost(services, { viewer, content, idempotencyKey }) 
 /** Also accepts a pending post, so that a request whose response was lost can be repeated. */
 export async function resubmitPost(services, { viewer, id, content }) {
   await services.rateLimiter.consume(SUBMISSION_LIMIT, viewer.id);
-  const { post, previousMediaId } = await runInTransaction(services, async (transaction) => {
+  const post = await runInTransaction(services, async (transaction) => {
     const previousPost = await lockOwnPost(transaction, { viewer, id });
     if (previousPost.status === 'published') {
       throw new ConflictError('post_published', 'A published post cannot be edited.');
     }
     const columns = await buildPendingColumns(transaction, { viewer, content });
+    if (isRepeatedResubmission(previousPost, columns)) return previousPost;
+
     await clearStory(transaction, previousPost);
     const updatedPost = await transaction.db.post.update({
       where: { id },
       data: { ...columns, isResubmission: true, version: { increment: 1 } },
     });
     await queueChecks(transaction, updatedPost);
-    return { post: updatedPost, previousMediaId: previousPost.mediaId };
+    await deleteImageIfUnused(transaction, previousPost.mediaId);
+    return updatedPost;
   });
-  await deleteImageIfUnused(services, previousMediaId);
   return serializePost(services, post);
 }
 
-export async function deletePost(services, { viewer, id }) {
-  const { mediaId } = await runInTransaction(services, async (transaction) => {
+export function deletePost(services, { viewer, id }) {
+  return runInTransaction(services, async (transaction) => {
     await clearStory(transaction, await lockOwnPost(transaction, { viewer, id }));
-    return transaction.db.post.delete({ where: { id } });
+    const { mediaId } = await transaction.db.post.delete({ where: { id } });
+    await deleteImageIfUnused(transaction, mediaId);
   });
-  await deleteImageIfUnused(services, mediaId);
 }
 
 export function listOwnPosts(services, { viewer, cursor }) {

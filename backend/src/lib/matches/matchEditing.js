@@ -1,12 +1,18 @@
 // Fixtures, and quick entry of the score for a match that nobody scores ball by ball.
 import { isDeepStrictEqual } from 'node:util';
 import { formatSituation } from '@sarsarti/rules/cricket/statusText.js';
+import { runExclusively } from '../exclusiveTransaction.js';
 import { publishLiveMessage } from '../liveMessages.js';
-import { runInTransaction } from '../transaction.js';
 import { recordMatchAudit, runWithMatchLock, saveMatch, serializeMatch } from './matchRecords.js';
 
+/** Repeating a request returns the match that it created, as long as that is unchanged. */
 export function createMatch(services, { actor, fields }) {
-  return runInTransaction(services, async (transaction) => {
+  return runExclusively(services, 'match-creation', async (transaction) => {
+    const existingRow = await transaction.db.match.findFirst({
+      where: { ...fields, teams: { equals: fields.teams }, status: 'upcoming', version: 1 },
+    });
+    if (existingRow) return serializeMatch(existingRow);
+
     const match = serializeMatch(await transaction.db.match.create({ data: fields }));
     await publishLiveMessage(transaction, 'matches', match);
     await recordMatchAudit(transaction, { actor, verb: 'create', match });
