@@ -36,8 +36,7 @@ function deliverCode({ mailer, smsSender }, address, code) {
   return mailer.send({ to: address, subject, text });
 }
 
-async function storeNewCode(services, address) {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+async function storeCode(services, address, code) {
   const addressHash = hashAddress(services, address);
   const record = {
     codeHash: hashCode(services, address, code),
@@ -49,7 +48,6 @@ async function storeNewCode(services, address) {
     create: { addressHash, ...record },
     update: record,
   });
-  return code;
 }
 
 /** Sends a new code, which replaces any earlier one. It never looks the account up. */
@@ -70,7 +68,7 @@ export async function sendSignInCode(services, { address, deviceId, ip }) {
   ].filter(([, key]) => key);
   for (const [limit, key] of limitKeyPairs) await rateLimiter.consume(limit, key);
 
-  const code = await storeNewCode(services, address);
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
     await deliverCode(services, address, code);
   } catch (error) {
@@ -79,6 +77,8 @@ export async function sendSignInCode(services, { address, deviceId, ip }) {
     await Promise.all(limitKeyPairs.map(([limit, key]) => rateLimiter.refund(limit, key)));
     throw new ApiError(503, 'code_not_sent', 'The code could not be sent. Try again shortly.');
   }
+  // Stored last, so that a failed delivery leaves the earlier code valid.
+  await storeCode(services, address, code);
 }
 
 /** Deletes the code if it matches; otherwise counts the attempt and throws. */
