@@ -10,11 +10,15 @@ export async function applyJobQueueMigrations(databaseUrl) {
   await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
 }
 
-export async function applyMigrations(databaseUrl) {
-  await promisify(execFile)(process.execPath, [PRISMA_CLI_PATH, 'migrate', 'deploy'], {
+export function runPrismaCommand(databaseUrl, commandArguments) {
+  return promisify(execFile)(process.execPath, [PRISMA_CLI_PATH, ...commandArguments], {
     cwd: BACKEND_DIRECTORY,
     // eslint-disable-next-line n/no-process-env -- passed through to the child process, not read
     env: { ...process.env, DATABASE_URL: databaseUrl, CHECKPOINT_DISABLE: '1' },
   });
+}
+
+export async function applyMigrations(databaseUrl) {
+  await runPrismaCommand(databaseUrl, ['migrate', 'deploy']);
   await applyJobQueueMigrations(databaseUrl);
 }
