@@ -32,6 +32,7 @@ export async function startServerProcess(server, { port = 0, environment, runsJo
   return {
     port: message.port,
     url: `http://127.0.0.1:${message.port}`,
+    wasKilled: () => child.killed,
     stop: () => sendSignal('SIGTERM'),
     kill: () => sendSignal('SIGKILL'),
   };

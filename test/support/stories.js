@@ -3,6 +3,16 @@ import sharp from 'sharp';
 import { claimEditorialImages, storeImage } from '../../backend/src/lib/media/uploads.js';
 import { insertStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
 
+/** A valid body for POST /desk/stories. */
+export const STORY_REQUEST = {
+  title: 'Airport closed by fog',
+  summary: 'Flights resume at noon.',
+  category: 'national',
+  language: 'en',
+  sourceName: 'Sarsarti desk',
+  status: 'published',
+};
+
 /** Returns a sharp pipeline for a solid-colour image. */
 export function createImage({ width = 1200, height = 800, background = 'steelblue' } = {}) {
   return sharp({ create: { width, height, background, channels: 3 } });

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { connectLiveClient } from '../support/liveClient.js';
+import { createFixture } from '../support/matches.js';
+import { useCluster } from '../support/useCluster.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const SOCKET_COUNT = 400;
+
+describe('all sockets reconnecting at once', () => {
+  const { server, cluster } = useCluster();
+
+  function connectClients(processes) {
+    const connectWithRetries = ({ url }) =>
+      waitUntil(() => connectLiveClient(url, 'matches').catch(() => null));
+    return Promise.all(
+      Array.from({ length: SOCKET_COUNT }, (_, index) =>
+        connectWithRetries(processes[index % processes.length]),
+      ),
+    );
+  }
+
+  async function assertScoresArriveOnce(clients) {
+    const editor = cluster.routeClient(await server.createUser({ role: 'editor' }), 1);
+    const { id } = await createFixture(editor);
+    const scores = ['4/0 (0.1)', '10/0 (0.2)'];
+    for (const score of scores) {
+      const changes = { scores: [score, ''], status: 'live' };
+      await editor.patch(`/desk/matches/${id}`, changes).expect(200);
+    }
+
+    for (const { messages, socket } of clients) {
+      await waitUntil(() => messages.at(-1)?.scores[0] === scores.at(-1));
+      assert.deepEqual(
+        messages.map((message) => message.scores[0]),
+        ['', ...scores],
+      );
+      socket.terminate();
+    }
+  }
+
+  it('moves every client of a killed process to the other one', async () => {
+    const clients = await connectClients([cluster.processes[0]]);
+    await cluster.processes[0].kill();
+    await Promise.all(clients.map((client) => client.closeCode));
+
+    await assertScoresArriveOnce(await connectClients([cluster.processes[1]]));
+  });
+
+  it('takes every client back after a database outage', async () => {
+    const clients = await connectClients(cluster.processes);
+    cluster.databaseProxy.stop();
+    await Promise.all(clients.map((client) => client.closeCode));
+
+    const [reconnectedClients] = await Promise.all([
+      connectClients(cluster.processes),
+      cluster.databaseProxy.resume(),
+    ]);
+    await assertScoresArriveOnce(reconnectedClients);
+  });
+});
