@@ -7,7 +7,7 @@ import { useCluster } from '../support/useCluster.js';
 
 const OVERSIZED_JSON = JSON.stringify({ address: 'x'.repeat(256 * 1024) });
 const TOO_LARGE_ERROR = { code: 'too_large', message: 'The body exceeds 256 KB.' };
-const WRITES_PER_MINUTE = 300;
+const REPORTS_PER_HOUR = 30;
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
 const nestText = (opening, closing, depth) => opening.repeat(depth) + closing.repeat(depth);
@@ -91,14 +91,15 @@ describe('requests past a limit', () => {
     }
   }
 
-  it("counts a member's writes across both processes", async () => {
+  it("counts a member's reports across both processes", async () => {
     const member = await server.createUser();
+    const report = { postId: 'unknown', reason: 'spam' };
     const responses = await Promise.all(
-      Array.from({ length: WRITES_PER_MINUTE + 10 }, (_, index) =>
-        cluster.routeClient(member, index).delete('/blocks/unknown'),
+      Array.from({ length: REPORTS_PER_HOUR + 10 }, (_, index) =>
+        cluster.routeClient(member, index).post('/reports', report),
       ),
     );
     const countStatus = (status) => responses.filter((item) => item.status === status).length;
-    assert.deepEqual([countStatus(204), countStatus(429)], [WRITES_PER_MINUTE, 10]);
+    assert.deepEqual([countStatus(404), countStatus(429)], [REPORTS_PER_HOUR, 10]);
   });
 });

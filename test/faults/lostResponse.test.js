@@ -30,6 +30,7 @@ const REPETITION_STATUSES = {
   'POST /desk/posts/:id/decision': 409,
   'POST /desk/rates/held/:id/decision': 404,
   'POST /desk/sources': 409,
+  'POST /desk/staff': 409,
   'POST /desk/wire/:id/story': 409,
   'POST /desk/words': 400,
 };

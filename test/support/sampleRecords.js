@@ -106,10 +106,11 @@ export async function createFieldBuilders(server, admin, route) {
       bowler: () => 'O11',
       credential: () => requestCredential(server),
       cursor: () => '1_a',
-      fielders: () => ['O1'],
       imageUrl: () => uploadImage(admin),
       imageUrls: async () => [await uploadImage(admin)],
+      index: () => 1,
       monthLengths: () => getMonthLengths(2084),
+      nameEn: () => randomUUID(),
       nonStriker: () => 'N2',
       optionId: () => record.options[0].id,
       options: () => ['Yes', 'No'],
@@ -122,6 +123,8 @@ export async function createFieldBuilders(server, admin, route) {
       teams: () => TEST_SETUP.teams,
       toss: () => TEST_SETUP.toss,
       url: () => createUniqueUrl(server),
+      version: () => 1,
+      wicket: () => ({ kind: 'caught', batter: 'N1', fielders: ['O1'] }),
     },
   };
 }

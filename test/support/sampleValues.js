@@ -12,6 +12,7 @@ const SCALAR_CANDIDATES = [
   '182/4 (18.2)',
   false,
   'false',
+  0,
   1,
   5,
   2084,

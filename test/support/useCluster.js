@@ -29,7 +29,7 @@ function buildProxiedUrl(databaseUrl, proxy) {
  */
 export function useCluster({ runsJobs = false } = {}) {
   const server = {};
-  const cluster = {};
+  const cluster = { processes: [] };
 
   function startProcess() {
     const environment = {
