@@ -33,6 +33,19 @@ describe('the streak', () => {
     assert.deepEqual([current, best, lastCompletedDate], [5, 5, TEST_DATE]);
   });
 
+  test('can be read by a suspended member', async () => {
+    const member = await server.createUser({ status: 'suspended' });
+    await insertStreak(server, { userId: member.user.id }, 4);
+    assert.equal((await fetchStreak(member)).current, 4);
+  });
+
+  test('needs a device id from a guest', async () => {
+    await guest
+      .get('/streak')
+      .unset('X-Device-Id')
+      .expect(400, /X-Device-Id/);
+  });
+
   test('shows 0 after a missed day and keeps the best', async () => {
     await insertStreak(server, { deviceId: guest.deviceId }, 4);
     server.clock.advance(DAY_MS);

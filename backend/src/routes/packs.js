@@ -30,8 +30,8 @@ export const packRoutes = [
   {
     method: 'get',
     path: '/streak',
-    summary: "Get the reader's streak",
-    permission: 'reader',
+    summary: "Get the reader's streak; a guest must send X-Device-Id",
+    permission: 'public',
     response: streakSchema,
     handle: (services, { viewer, deviceId }) => getStreak(services, { viewer, deviceId }),
   },

@@ -1,14 +1,18 @@
 // The dates on which a member, or a guest's device, finished the pack.
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import {
   computeStreak,
   isCompletionOnTime,
   MAX_COMPLETION_DELAY_HOURS,
 } from '@sarsarti/rules/streak.js';
+import { getToday } from '../currentDate.js';
 import { fromDateColumn, toDateColumn } from '../dateColumns.js';
 import { NotFoundError, ValidationError } from '../errors.js';
 
-const getOwnerColumns = ({ viewer, deviceId }) => (viewer ? { userId: viewer.id } : { deviceId });
+function getOwnerColumns({ viewer, deviceId }) {
+  if (viewer) return { userId: viewer.id };
+  if (!deviceId) throw new ValidationError({ 'X-Device-Id': 'A guest must send this header.' });
+  return { deviceId };
+}
 
 export async function getStreak({ db, clock }, caller) {
   const completions = await db.packCompletion.findMany({
@@ -17,7 +21,7 @@ export async function getStreak({ db, clock }, caller) {
     orderBy: { date: 'asc' },
   });
   const completedDates = completions.map(({ date }) => fromDateColumn(date));
-  return { ...computeStreak(completedDates, toNepalDate(clock.now())), completedDates };
+  return { ...computeStreak(completedDates, getToday(clock)), completedDates };
 }
 
 /** Records a completion and returns the streak. Repeating a completion changes nothing. */
