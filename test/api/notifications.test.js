@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
-import { fromNepalTime } from '@sarsarti/rules/nepalTime.js';
+import { fromNepalTime, HOUR_MS } from '@sarsarti/rules/nepalTime.js';
 import { updateStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
 import { TEST_DATE, TEST_START_TIME } from '../support/clock.js';
 import { publishBreakingNews } from '../support/notifications.js';
@@ -105,6 +105,22 @@ describe('notifications', () => {
     await registerDevice({ pushToken: 'expired' });
     await pushBreakingNews();
     assert.equal((await server.db.device.findFirst()).pushToken, null);
+  });
+
+  it('does not push a story that was withdrawn while its push was queued', async () => {
+    await registerDevice({ pushToken: 'subscribed' });
+    const { id } = await publishBreakingNews(editor);
+    await editor.post(`/desk/stories/${id}/withdrawal`).expect(200);
+    await server.runQueuedJobs();
+    assert.deepEqual(pushes, []);
+  });
+
+  it('does not push a notification that was queued over two hours ago', async () => {
+    await registerDevice({ pushToken: 'subscribed' });
+    await publishBreakingNews(editor);
+    server.clock.advance(2 * HOUR_MS + 1);
+    await server.runQueuedJobs();
+    assert.deepEqual(pushes, []);
   });
 
   it('pushes once to each device across batches', async () => {

@@ -14,6 +14,8 @@ import { createRateLimiter } from './rateLimiter.js';
  * an adapter or adds an optional one:
  *
  * - `smsSender`: `{ send({ to, text }): Promise }`, which enables sign-in by phone number.
+ * - `pushSender`: `{ send({ tokens, title, body, notification }): Promise<{ invalidTokens }> }`,
+ *   which delivers notifications to closed apps.
  */
 export function createAdapters(settings, overrides = {}) {
   const logger = overrides.logger ?? createLogger();

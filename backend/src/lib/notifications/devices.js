@@ -1,9 +1,12 @@
 // Device registrations, and push delivery to them through the optional `pushSender` service.
+import { HOUR_MS } from '@sarsarti/rules/nepalTime.js';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
 import { ValidationError } from '../errors.js';
 import { enqueueJob } from '../jobQueue.js';
+import { findVisibleStoriesByIds } from '../stories/visibleStories.js';
 
 const PUSH_BATCH_SIZE = 500;
+const MAX_PUSH_AGE_MS = 2 * HOUR_MS;
 
 function clearPushTokens(db, tokens) {
   return db.device.updateMany({ where: { pushToken: { in: tokens } }, data: { pushToken: null } });
@@ -21,8 +24,18 @@ export async function registerDevice({ db }, { viewer, deviceId, ...fields }) {
   });
 }
 
+/** A failed batch is retried for days, by which time its news may be old or withdrawn. */
+async function isObsolete(services, { topic, targetId, createdAt }) {
+  if (services.clock.now() - new Date(createdAt) > MAX_PUSH_AGE_MS) return true;
+  if (topic !== 'breaking') return false;
+  const stories = await findVisibleStoriesByIds(services, { viewer: null, ids: [targetId] });
+  return stories.length === 0;
+}
+
 /** Pushes to one batch of devices and queues the next, so a retry repeats one batch at most. */
 export async function sendPushBatch(services, { notification, afterDeviceId = '' }) {
+  if (await isObsolete(services, notification)) return;
+
   const { db, pushSender } = services;
   const devices = await db.device.findMany({
     where: {
