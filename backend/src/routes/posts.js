@@ -1,20 +1,8 @@
 import { z } from 'zod';
-import {
-  allowBlank,
-  createTextSchema,
-  cursorSchema,
-  idParamsSchema,
-} from '@sarsarti/rules/schemas/common.js';
+import { cursorSchema, idParamsSchema } from '@sarsarti/rules/schemas/common.js';
 import { postListSchema, postRequestSchema, postSchema } from '@sarsarti/rules/schemas/post.js';
 import { createPost, deletePost, listOwnPosts, resubmitPost } from '../lib/community/posts.js';
-import { parseInput } from '../lib/validation.js';
-
-const IDEMPOTENCY_HEADER = 'Idempotency-Key';
-const idempotencyKeySchema = allowBlank(createTextSchema({ max: 200 }));
-
-function readIdempotencyKey(request) {
-  return parseInput(idempotencyKeySchema, request.get(IDEMPOTENCY_HEADER), IDEMPOTENCY_HEADER);
-}
+import { readIdempotencyKey } from '../middleware/idempotencyKey.js';
 
 export const postRoutes = [
   {

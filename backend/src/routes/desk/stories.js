@@ -1,4 +1,4 @@
-import { createListSchema, idParamsSchema, idSchema } from '@sarsarti/rules/schemas/common.js';
+import { createListSchema, idParamsSchema } from '@sarsarti/rules/schemas/common.js';
 import {
   deskStoryQuerySchema,
   deskStorySchema,
@@ -12,10 +12,7 @@ import {
   updateStory,
   withdrawStory,
 } from '../../lib/stories/storyEditing.js';
-import { parseInput } from '../../lib/validation.js';
-
-const readIdempotencyKey = (request) =>
-  parseInput(idSchema.optional(), request.get('Idempotency-Key'), 'Idempotency-Key');
+import { readIdempotencyKey } from '../../middleware/idempotencyKey.js';
 
 export const deskStoryRoutes = [
   {
