@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+import { getIds } from '../support/records.js';
 import { insertStories, insertStory } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
-
-const getIds = (stories) => stories.map((story) => story.id);
 
 describe('the feed', () => {
   const server = useTestServer();

@@ -7,6 +7,7 @@ import {
   insertPublishedPost,
   insertReports,
 } from '../support/posts.js';
+import { getIds } from '../support/records.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 describe('moderation', () => {
@@ -22,7 +23,6 @@ describe('moderation', () => {
   const sendDecision = (post, body) => moderator.post(`/desk/posts/${post.id}/decision`, body);
   const listItems = async (path, query) =>
     (await moderator.get(path, query).expect(200)).body.items;
-  const getIds = (items) => items.map((item) => item.id);
   const setStatus = (client, status) =>
     moderator.patch(`/desk/members/${client.user.id}`, { status });
 

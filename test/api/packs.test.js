@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { addDays, DAY_MS, getDayEnd } from '@sarsarti/rules/nepalTime.js';
 import { TEST_DATE, TEST_START_TIME } from '../support/clock.js';
+import { getIds } from '../support/records.js';
 import { insertStories, insertStory } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
-
-const getIds = (stories) => stories.map((story) => story.id);
 
 describe('the daily pack', () => {
   const server = useTestServer();

@@ -1,0 +1,1 @@
+export const getIds = (records) => records.map((record) => record.id);
