@@ -1,9 +1,9 @@
 // A member's reading list. Devices send changes, possibly long after they were made offline, and
 // the latest change to each story wins.
 import { MAX_BOOKMARK_COUNT } from '@sarsarti/rules/schemas/bookmark.js';
-import { runExclusively } from './exclusiveTransaction.js';
 import { toSinglePage } from './pagination.js';
 import { buildVisibilityFilter } from './stories/visibleStories.js';
+import { runExclusively } from './transaction.js';
 
 export const MAX_TOMBSTONE_COUNT = 1000;
 

@@ -1,4 +1,4 @@
-// Tells a temporary database failure from a bug. Prisma wraps some of pg's errors and not others.
+// Classifies database errors. Prisma wraps some of pg's errors and not others.
 
 const TEMPORARY_ADAPTER_KINDS = ['DatabaseNotReachable', 'ConnectionClosed', 'SocketTimeout'];
 
@@ -23,3 +23,6 @@ export function isTemporaryDatabaseError(error) {
     TEMPORARY_MESSAGE_PATTERN.test(error.message)
   );
 }
+
+export const isUniqueViolation = (error) => error.code === 'P2002';
+export const isMissingRecord = (error) => error.code === 'P2025';

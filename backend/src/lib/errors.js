@@ -31,6 +31,13 @@ export class ConflictError extends ApiError {
   }
 }
 
+/** A conflict that a form shows beside the field `fieldName`. */
+export class FieldConflictError extends ConflictError {
+  constructor(code, fieldName, message) {
+    super(code, message, { [fieldName]: message });
+  }
+}
+
 export class RateLimitError extends ApiError {
   constructor(retryAfterSeconds) {
     super(429, 'rate_limited', `Too many requests. Retry in ${retryAfterSeconds} seconds.`);

@@ -8,7 +8,7 @@ import {
 } from '@sarsarti/rules/bikramSambat.js';
 import { formatBsDate, splitDate } from '@sarsarti/rules/dateFormats.js';
 import { recordAudit } from '../audit.js';
-import { ConflictError, ValidationError } from '../errors.js';
+import { FieldConflictError, ValidationError } from '../errors.js';
 import { runInTransaction } from '../transaction.js';
 import { getCalendarYear } from './years.js';
 
@@ -36,7 +36,7 @@ async function assertNoOrphanedEntries(services, { year, monthLengths }) {
     .find(({ month, day }) => day > monthLengths[month - 1]);
   if (orphanedDate) {
     const message = `${formatBsDate(orphanedDate, 'en')} would no longer exist. Move or remove its events and tithi first.`;
-    throw new ConflictError('day_in_use', message, { monthLengths: message });
+    throw new FieldConflictError('day_in_use', 'monthLengths', message);
   }
 }
 

@@ -1,5 +1,6 @@
 import { recordAudit } from '../audit.js';
-import { ConflictError, NotFoundError } from '../errors.js';
+import { isMissingRecord, isUniqueViolation } from '../databaseErrors.js';
+import { FieldConflictError, NotFoundError } from '../errors.js';
 import { runInTransaction } from '../transaction.js';
 import { assertBsDateExists } from './corrections.js';
 import { EVENT_FIELDS } from './years.js';
@@ -21,11 +22,9 @@ async function writeEvent(services, { actor, action }, write) {
       return event;
     });
   } catch (error) {
-    // Prisma's codes for a missing record and for a unique constraint violation.
-    if (error.code === 'P2025') throw new NotFoundError('Event');
-    if (error.code === 'P2002')
-      throw new ConflictError('duplicate_event', DUPLICATE_MESSAGE, { nameEn: DUPLICATE_MESSAGE });
-    throw error;
+    if (isMissingRecord(error)) throw new NotFoundError('Event');
+    if (!isUniqueViolation(error)) throw error;
+    throw new FieldConflictError('duplicate_event', 'nameEn', DUPLICATE_MESSAGE);
   }
 }
 

@@ -1,7 +1,7 @@
 import { convertAdToBs, isYearConfirmed } from '@sarsarti/rules/bikramSambat.js';
 import { buildMonthDays, getEventName } from '@sarsarti/rules/calendar.js';
 import { splitDate } from '@sarsarti/rules/dateFormats.js';
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { getToday } from '../currentDate.js';
 import { loadBsCorrections } from './corrections.js';
 import { listDayOffRules } from './dayOffRules.js';
 import { getCalendarYear, listPublishedYears } from './years.js';
@@ -19,9 +19,7 @@ export async function getCalendarIndex(services) {
 /** `month` is a BS YYYY-MM, or null for the current month. */
 export async function listCalendarDays(services, { month, language }) {
   const corrections = await loadBsCorrections(services);
-  const bsMonth = month
-    ? splitDate(month)
-    : convertAdToBs(toNepalDate(services.clock.now()), corrections);
+  const bsMonth = month ? splitDate(month) : convertAdToBs(getToday(services.clock), corrections);
   const [dayOffRules, calendarYear] = await Promise.all([
     listDayOffRules(services),
     getCalendarYear(services, bsMonth),

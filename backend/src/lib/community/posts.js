@@ -1,8 +1,8 @@
 // What an author does with a post: submit, list, resubmit and delete.
 import { isDeepStrictEqual } from 'node:util';
 import { parseMediaId } from '@sarsarti/rules/images.js';
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { createDatedPostSchema } from '@sarsarti/rules/schemas/post.js';
+import { getToday } from '../currentDate.js';
 import { ConflictError, NotFoundError, ValidationError } from '../errors.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteImageIfUnused } from '../media/cleanup.js';
@@ -16,7 +16,7 @@ import { lockPost, recordPostEvent, serializePost } from './postRecords.js';
 const SUBMISSION_LIMIT = { name: 'post', maxCount: 30, windowSeconds: 3600 };
 
 async function buildPendingColumns({ db, clock }, { viewer, content }) {
-  const schema = createDatedPostSchema(toNepalDate(clock.now()));
+  const schema = createDatedPostSchema(getToday(clock));
   const { type, fields, imageUrl, category = null } = parseInput(schema, content);
   // The lock keeps the cleanup job from deleting the image before the post refers to it.
   const [media] = await db.$queryRaw`

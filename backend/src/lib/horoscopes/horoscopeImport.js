@@ -1,10 +1,10 @@
 // Reads a spreadsheet with one row per sign and date.
 import { z } from 'zod';
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { dateSchema } from '@sarsarti/rules/schemas/common.js';
 import { readingTextSchema, signNameSchema } from '@sarsarti/rules/schemas/horoscope.js';
 import { withMessages } from '@sarsarti/rules/schemas/messages.js';
 import { detectLanguage } from '@sarsarti/rules/text.js';
+import { getToday } from '../currentDate.js';
 import { createChoiceCellSchema } from '../imports/cellSchemas.js';
 import { removeDuplicates } from '../imports/problems.js';
 import { parseSpreadsheet } from '../imports/spreadsheet.js';
@@ -49,7 +49,7 @@ function listRowReadings({ row, date, sign, language, text, textNe, textEn }) {
 
 /** A file without a date column is for `query.date`, or else for today. */
 export function parseHoroscopeImport({ clock }, { file, query, corrections }) {
-  const defaultDate = query.date ?? toNepalDate(clock.now());
+  const defaultDate = query.date ?? getToday(clock);
   const { items: rows, problems } = parseSpreadsheet(file, {
     columns: COLUMNS,
     rowSchema,

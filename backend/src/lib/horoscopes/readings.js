@@ -1,6 +1,6 @@
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { countSigns, selectReading } from '@sarsarti/rules/signs.js';
 import { recordAudit } from '../audit.js';
+import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { NotFoundError } from '../errors.js';
 import { toSinglePage } from '../pagination.js';
@@ -16,7 +16,7 @@ export async function getDailyHoroscopes({ db }, { date }) {
 }
 
 export function getTodayHoroscopes(services) {
-  return getDailyHoroscopes(services, { date: toNepalDate(services.clock.now()) });
+  return getDailyHoroscopes(services, { date: getToday(services.clock) });
 }
 
 export async function getTodayReading(services, { sign, language }) {

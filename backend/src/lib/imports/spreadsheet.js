@@ -12,7 +12,7 @@ const LOST_CHARACTERS_MESSAGE =
   'Some characters were lost when the file was saved. Save it as CSV UTF-8, or paste the cells.';
 
 /** Converts the date cells of `values` to YYYY-MM-DD, then parses the row with `rowSchema`. */
-export function parseRow(values, { rowSchema, dateOptionsByColumn = {} }) {
+function parseRow(values, { rowSchema, dateOptionsByColumn = {} }) {
   const input = { ...values };
   const messages = new Map();
   for (const [name, text] of Object.entries(values)) {

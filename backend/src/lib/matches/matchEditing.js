@@ -1,8 +1,8 @@
 // Fixtures, and quick entry of the score for a match that nobody scores ball by ball.
 import { isDeepStrictEqual } from 'node:util';
 import { formatSituation } from '@sarsarti/rules/cricket/statusText.js';
-import { runExclusively } from '../exclusiveTransaction.js';
 import { publishLiveMessage } from '../liveMessages.js';
+import { runExclusively } from '../transaction.js';
 import { recordMatchAudit, runWithMatchLock, saveMatch, serializeMatch } from './matchRecords.js';
 
 /** Repeating a request returns the match that it created, as long as that is unchanged. */

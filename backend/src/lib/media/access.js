@@ -1,7 +1,8 @@
 // Decides whether an image may be served, and for how long it may be cached.
 import { timingSafeEqual } from 'node:crypto';
 import { buildImageUrl } from '@sarsarti/rules/images.js';
-import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { addDays } from '@sarsarti/rules/nepalTime.js';
+import { getToday } from '../currentDate.js';
 import { NotFoundError } from '../errors.js';
 import { computeKeyedHash } from '../keyedHash.js';
 
@@ -9,7 +10,7 @@ const EDITORIAL_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 const MEMBER_CACHE_CONTROL = 'private, max-age=300';
 
 function computeSignature(services, mediaId, ageDays) {
-  const issueDate = addDays(toNepalDate(services.clock.now()), -ageDays);
+  const issueDate = addDays(getToday(services.clock), -ageDays);
   return computeKeyedHash(services, 'media', `${mediaId}:${issueDate}`);
 }
 

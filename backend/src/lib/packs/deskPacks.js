@@ -1,6 +1,6 @@
 // The editor's side of the daily pack.
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { recordAudit } from '../audit.js';
+import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { ValidationError } from '../errors.js';
 import { announcePack } from '../notifications/announcements.js';
@@ -24,7 +24,7 @@ export async function getDeskPack(services, { date }) {
 }
 
 async function validatePack(services, { date, storyIds }) {
-  if (date < toNepalDate(services.clock.now())) {
+  if (date < getToday(services.clock)) {
     throw new ValidationError({ date: 'Choose today or a later date.' });
   }
   const stories = await findPublicStories(services, storyIds);
@@ -48,7 +48,7 @@ export async function publishPack(services, { actor, date, storyIds }) {
       targetId: date,
       label: `${date}, ${storyIds.length} stories`,
     });
-    const isToday = date === toNepalDate(services.clock.now());
+    const isToday = date === getToday(services.clock);
     if (isToday) await announcePack(transaction, { date, storyIds });
   });
   return getDeskPack(services, { date });

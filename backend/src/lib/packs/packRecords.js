@@ -1,7 +1,7 @@
 // Reads and writes the stories of a pack.
 import { toDateColumn } from '../dateColumns.js';
-import { runExclusively } from '../exclusiveTransaction.js';
 import { buildVisibilityFilter } from '../stories/visibleStories.js';
+import { runExclusively } from '../transaction.js';
 
 /** Returns the ids of the pack's stories that are still available, in reading order. */
 export async function findPackStoryIds({ db }, date) {

@@ -1,7 +1,7 @@
 // Today's pack as readers get it. The server's own choices are stored, so every reader gets the
 // same stories all day.
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { MIN_PACK_SIZE } from '@sarsarti/rules/schemas/pack.js';
+import { getToday } from '../currentDate.js';
 import { findVisibleStoriesByIds } from '../stories/visibleStories.js';
 import { findPackStoryIds, getPackStatus, runWithPackLock, writePack } from './packRecords.js';
 import { suggestStoryIds } from './suggestions.js';
@@ -27,7 +27,7 @@ async function fillPack(transaction, date) {
  * created, and `storyIds` is empty, until MIN_PACK_SIZE editorial stories are published.
  */
 export async function getOrCreateTodayPack(services) {
-  const date = toNepalDate(services.clock.now());
+  const date = getToday(services.clock);
   const storyIds = await findPackStoryIds(services, date);
   if (storyIds.length >= MIN_PACK_SIZE) return { date, storyIds };
   return {

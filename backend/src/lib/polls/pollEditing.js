@@ -1,24 +1,19 @@
 // Creates, corrects and deletes polls for the newsroom.
 import { recordAudit } from '../audit.js';
+import { isUniqueViolation } from '../databaseErrors.js';
 import { toDateColumn } from '../dateColumns.js';
-import { ConflictError } from '../errors.js';
+import { FieldConflictError } from '../errors.js';
 import { runInTransaction } from '../transaction.js';
 import { getPoll } from './polls.js';
 
-const UNIQUE_VIOLATION_CODE = 'P2002';
-
-function createFieldConflict(code, fieldName, message) {
-  return new ConflictError(code, message, { [fieldName]: message });
-}
-
 function rejectDuplicateDate(error) {
-  if (error.code !== UNIQUE_VIOLATION_CODE) throw error;
-  throw createFieldConflict('poll_exists', 'date', 'This date already has a poll.');
+  if (!isUniqueViolation(error)) throw error;
+  throw new FieldConflictError('poll_exists', 'date', 'This date already has a poll.');
 }
 
 function assertOnlyWordingChanges(poll, { date, options }) {
   if (date !== poll.date) {
-    throw createFieldConflict(
+    throw new FieldConflictError(
       'poll_has_votes',
       'date',
       'Readers have voted, so the date is fixed.',
@@ -26,13 +21,13 @@ function assertOnlyWordingChanges(poll, { date, options }) {
   }
   if (options.length !== poll.options.length) {
     const message = 'Readers have voted, so options cannot be added or removed.';
-    throw createFieldConflict('poll_has_votes', 'options', message);
+    throw new FieldConflictError('poll_has_votes', 'options', message);
   }
   // Votes belong to a position, so moving a label would give it another option's votes.
   const hasMoved = ({ label }, position) => options.includes(label) && options[position] !== label;
   if (poll.options.some(hasMoved)) {
     const message = 'Readers have voted, so the options must stay in the same order.';
-    throw createFieldConflict('poll_has_votes', 'options', message);
+    throw new FieldConflictError('poll_has_votes', 'options', message);
   }
 }
 

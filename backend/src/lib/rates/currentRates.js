@@ -1,5 +1,5 @@
 // The rates that readers see.
-import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { addDays } from '@sarsarti/rules/nepalTime.js';
 import { KIND_RULES, listRateItems } from '@sarsarti/rules/rates/catalog.js';
 import {
   computeChange,
@@ -8,6 +8,7 @@ import {
   NO_PRICES,
   pickPrices,
 } from '@sarsarti/rules/rates/prices.js';
+import { getToday } from '../currentDate.js';
 import { toSinglePage } from '../pagination.js';
 import { countHeldReadings } from './heldReadings.js';
 import { findLatestRates, findRatesSince } from './rateRecords.js';
@@ -49,7 +50,7 @@ export async function listRatesInForce(services, { kind, date }) {
   });
 }
 
-export async function getRateList(services, { kind, date = toNepalDate(services.clock.now()) }) {
+export async function getRateList(services, { kind, date = getToday(services.clock) }) {
   const [rates, heldCount, isSourceFailing] = await Promise.all([
     listRatesInForce(services, { kind, date }),
     countHeldReadings(services, { kind }),
@@ -60,7 +61,7 @@ export async function getRateList(services, { kind, date = toNepalDate(services.
 
 /** Returns the prices in force during the kind's history period, oldest first. */
 export async function getRateHistory(services, { kind }) {
-  const today = toNepalDate(services.clock.now());
+  const today = getToday(services.clock);
   const firstDate = addDays(today, -KIND_RULES[kind].historyDayCount);
   const rates = await findRatesSince(services, { codes: listCodes(kind), date: firstDate });
   return toSinglePage(

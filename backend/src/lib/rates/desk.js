@@ -3,6 +3,7 @@ import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { findRateItem, RATE_ITEMS, RATE_KINDS } from '@sarsarti/rules/rates/catalog.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { recordAudit } from '../audit.js';
+import { getToday } from '../currentDate.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import { getRateList, listRatesInForce } from './currentRates.js';
 import { countHeldReadings, listHeldReadings } from './heldReadings.js';
@@ -17,7 +18,7 @@ import {
 const REQUIRED_CODES = RATE_ITEMS.filter((item) => !item.isOptional).map((item) => item.code);
 
 function resolveDate(services, date) {
-  if (!date) return toNepalDate(services.clock.now());
+  if (!date) return getToday(services.clock);
   if (date > getLastAllowedDate(services))
     throw new ValidationError({ date: TOO_FAR_AHEAD_MESSAGE });
   return date;

@@ -1,7 +1,7 @@
 // Imports a spreadsheet, whose prices count as an editor's, or a source's JSON file.
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { findRateItem } from '@sarsarti/rules/rates/catalog.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
+import { getToday } from '../currentDate.js';
 import { createProblem } from '../imports/problems.js';
 import { decodeText } from '../imports/table.js';
 import { SourceError } from '../sources/sourceError.js';
@@ -47,7 +47,7 @@ function toAnomalyProblem({ reading, anomaly }) {
 async function previewSheet(services, { file, query, corrections }) {
   const { items: readings, problems } = parseRateSheet(file, {
     corrections,
-    defaultDate: query.date ?? toNepalDate(services.clock.now()),
+    defaultDate: query.date ?? getToday(services.clock),
     lastAllowedDate: getLastAllowedDate(services),
   });
   const steps = await loadEditorPlan(services, readings);

@@ -1,6 +1,6 @@
 // Reads and writes Rate rows. Outside this file a date is YYYY-MM-DD and a price a decimal string.
 import { fromDateColumn, toDateColumn } from '../dateColumns.js';
-import { runInTransaction } from '../transaction.js';
+import { runExclusively } from '../transaction.js';
 
 const toPrice = (decimal) => decimal?.toFixed(2) ?? null;
 
@@ -16,10 +16,7 @@ export function fromPriceRow(row) {
 
 /** Writers decide from what they read, so they take turns: a poll cannot undo a correction. */
 export function runWithRateLock(services, operation) {
-  return runInTransaction(services, async (transaction) => {
-    await transaction.db.$executeRaw`LOCK TABLE "Rate" IN SHARE ROW EXCLUSIVE MODE`;
-    return operation(transaction);
-  });
+  return runExclusively(services, 'rates', operation);
 }
 
 /** Returns up to `count` rates per code that are dated `date` or earlier, newest first. */

@@ -1,6 +1,7 @@
 // Plans readings against the stored rates, and stores the planned steps.
-import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { addDays } from '@sarsarti/rules/nepalTime.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
+import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { getFingerprint, getRateKey, planEditorReadings, planSourceReadings } from './planning.js';
 import { findRatesSince, saveRates } from './rateRecords.js';
@@ -8,7 +9,7 @@ import { findRatesSince, saveRates } from './rateRecords.js';
 export const TOO_FAR_AHEAD_MESSAGE = 'A rate can be dated tomorrow at the latest.';
 
 /** The bank and the oil corporation announce a price on the evening before it takes effect. */
-export const getLastAllowedDate = ({ clock }) => addDays(toNepalDate(clock.now()), 1);
+export const getLastAllowedDate = ({ clock }) => addDays(getToday(clock), 1);
 
 function findAffectedRates(services, readings) {
   if (readings.length === 0) return [];

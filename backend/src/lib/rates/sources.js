@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { KIND_RULES } from '@sarsarti/rules/rates/catalog.js';
 import { haveSamePrices } from '@sarsarti/rules/rates/prices.js';
+import { getToday } from '../currentDate.js';
 import { SourceError } from '../sources/sourceError.js';
 import { findLatestRates, runWithRateLock, saveRates } from './rateRecords.js';
 import { applyPlan, getLastAllowedDate, loadSourcePlan } from './readings.js';
@@ -14,7 +15,7 @@ const hashUrl = (source) => hash('sha256', source.url);
 
 async function fetchPage({ fetcher, clock }, { source, format, pageNumber }) {
   const url = new URL(source.url);
-  const query = format.buildQuery({ today: toNepalDate(clock.now()), pageNumber });
+  const query = format.buildQuery({ today: getToday(clock), pageNumber });
   for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
   const { body } = await fetcher.fetchUrl(url.href);
   return body;

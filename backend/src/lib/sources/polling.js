@@ -9,7 +9,7 @@ const POLL_LEASE_MS = 5 * MINUTE_MS;
 const MAX_ERROR_LENGTH = 300;
 
 /** The interval doubles with each consecutive failure, up to MAX_BACKOFF_MS. */
-export function computePollDelayMs({ intervalMinutes, failureCount }) {
+function computePollDelayMs({ intervalMinutes, failureCount }) {
   const intervalMs = intervalMinutes * MINUTE_MS;
   return Math.max(intervalMs, Math.min(intervalMs * 2 ** failureCount, MAX_BACKOFF_MS));
 }

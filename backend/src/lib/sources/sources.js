@@ -1,7 +1,7 @@
 // The admin's operations on sources. `input` is a parsed sourceRequestSchema.
 import { recordAudit } from '../audit.js';
-import { ConflictError, NotFoundError } from '../errors.js';
-import { runInTransaction } from '../transaction.js';
+import { FieldConflictError, NotFoundError } from '../errors.js';
+import { runExclusively } from '../transaction.js';
 import { pollSource } from './polling.js';
 
 const INITIAL_POLL_STATE = {
@@ -38,9 +38,8 @@ async function getSourceRecord({ db }, id) {
 
 /** Runs `write` and its audit entry in one transaction; `write` resolves to { verb, source }. */
 function writeSource(services, actor, write) {
-  return runInTransaction(services, async (transaction) => {
-    // A URL can be too long for a unique index, so writers take turns to check for duplicates.
-    await transaction.db.$executeRaw`LOCK TABLE "Source" IN SHARE ROW EXCLUSIVE MODE`;
+  // A URL can be too long for a unique index, so a lock guards the check for duplicates.
+  return runExclusively(services, 'sources', async (transaction) => {
     const { verb, source } = await write(transaction);
     const action = `source.${verb}`;
     await recordAudit(transaction, { actor, action, targetId: source.id, label: source.name });
@@ -52,7 +51,7 @@ async function rejectDuplicateUrl({ db }, url) {
   const duplicate = await db.source.findFirst({ where: { url } });
   if (!duplicate) return;
   const message = `"${duplicate.name}" already has this address.`;
-  throw new ConflictError('duplicate_source', message, { url: message });
+  throw new FieldConflictError('duplicate_source', 'url', message);
 }
 
 export async function listSources({ db }) {

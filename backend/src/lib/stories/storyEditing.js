@@ -4,7 +4,7 @@ import { CORRECTABLE_FIELDS } from '@sarsarti/rules/schemas/deskStory.js';
 import { recordAudit } from '../audit.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import { claimEditorialImages } from '../media/uploads.js';
-import { runInTransaction } from '../transaction.js';
+import { runExclusively, runInTransaction } from '../transaction.js';
 import { getEditorialRecord, serializeDeskStory } from './deskStories.js';
 import { handleFirstPublication } from './publication.js';
 import { insertStoryRecord, STORY_IMAGES_INCLUDE, updateStoryRecord } from './storyRecords.js';
@@ -88,10 +88,16 @@ export function updateStory(services, { actor, id, version, input }) {
   });
 }
 
-async function findStoryByIdempotencyKey({ db }, idempotencyKey) {
-  // Serializes concurrent requests that carry the same key.
-  await db.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${idempotencyKey}, 0))`;
-  return db.story.findUnique({ where: { idempotencyKey }, include: STORY_IMAGES_INCLUDE });
+async function insertStory(transaction, { actor, input, idempotencyKey }) {
+  const columns = await buildColumns(transaction, input);
+  validateStatus(transaction, columns);
+  const story = await insertStoryRecord(transaction, {
+    ...columns,
+    kind: 'editorial',
+    idempotencyKey,
+  });
+  await recordChange(transaction, { actor, story });
+  return serializeDeskStory(transaction, story);
 }
 
 /** Different input may be an edit or another story, which only the editor can tell apart. */
@@ -105,20 +111,17 @@ async function replayCreation(services, story, input) {
 
 /** A repeated `idempotencyKey` never creates a second story. */
 export function createStory(services, { actor, input, idempotencyKey }) {
-  return runInTransaction(services, async (transaction) => {
-    const existing =
-      idempotencyKey && (await findStoryByIdempotencyKey(transaction, idempotencyKey));
-    if (existing) return replayCreation(transaction, existing, input);
-
-    const columns = await buildColumns(transaction, input);
-    validateStatus(services, columns);
-    const story = await insertStoryRecord(transaction, {
-      ...columns,
-      kind: 'editorial',
-      idempotencyKey,
+  if (!idempotencyKey) {
+    return runInTransaction(services, (transaction) => insertStory(transaction, { actor, input }));
+  }
+  return runExclusively(services, `story:${idempotencyKey}`, async (transaction) => {
+    const existingStory = await transaction.db.story.findUnique({
+      where: { idempotencyKey },
+      include: STORY_IMAGES_INCLUDE,
     });
-    await recordChange(transaction, { actor, story });
-    return serializeDeskStory(services, story);
+    return existingStory
+      ? replayCreation(transaction, existingStory, input)
+      : insertStory(transaction, { actor, input, idempotencyKey });
   });
 }
 

@@ -1,11 +1,12 @@
 // Daily totals of what readers did. Triggers maintain them, so no query here reads a reaction.
-import { addDays, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { addDays } from '@sarsarti/rules/nepalTime.js';
 import { ACTIVITY_KINDS } from '@sarsarti/rules/schemas/today.js';
+import { getToday } from '../currentDate.js';
 import { fromDateColumn, toDateColumn } from '../dateColumns.js';
 
 const DAY_COUNT = 7;
 
-const getFirstDate = (clock) => addDays(toNepalDate(clock.now()), 1 - DAY_COUNT);
+const getFirstDate = (clock) => addDays(getToday(clock), 1 - DAY_COUNT);
 
 /** Returns the totals of the seven days that end today, oldest first. */
 export async function getWeekActivity({ db, clock }) {

@@ -1,9 +1,10 @@
 // What is done and what is missing across the desks.
 import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
-import { addDays, fromNepalTime, toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { addDays, fromNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { hasPermission } from '@sarsarti/rules/roles.js';
 import { loadBsCorrections } from '../calendar/corrections.js';
 import { countWaitingPosts } from '../community/moderationQueue.js';
+import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { countSignsWithReading } from '../horoscopes/readings.js';
 import { findMatchesByStatus } from '../matches/matchQueries.js';
@@ -52,7 +53,7 @@ async function getEditorialOverview(services, { date, bsDate, corrections }) {
 }
 
 export async function getOverview(services, { viewer }) {
-  const date = toNepalDate(services.clock.now());
+  const date = getToday(services.clock);
   const corrections = await loadBsCorrections(services);
   const bsDate = convertAdToBs(date, corrections);
   return {
