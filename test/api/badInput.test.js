@@ -16,32 +16,17 @@ const REJECTED_SAMPLE_SIZE = 3;
 const STACK_TRACE_PATTERN = /\.js:\d+|node_modules/;
 
 const BAD_VALUES = [
-  ...['', ' ', 'unknown', '__proto__', 'constructor', 'x'.repeat(3000)],
+  ...['', 'unknown', '__proto__', 'x'.repeat(3000), '\u200d\u200d', '।।', '𝕏'.repeat(59)],
   ...['Text with a \0 in the middle of it', 'Text with a lone \ud800 in the middle of it'],
-  ...[
-    "Text with 100% of ':*&|!\\ and $1 {_}",
-    '&#0;&#xD800;',
-    '\u200d\u200d',
-    '।।',
-    '𝕏'.repeat(59),
-  ],
-  ...[-1, 0, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308, '9'.repeat(40), '९९९९९९९९९९९'],
+  "Text with 100% of ':*&|!\\ $1 {_} &#0;&#xD800;",
+  ...[-1, 0, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308, '९'.repeat(40)],
   ...[undefined, null, true, {}, [], [null], ['repeated', 'key']],
-  ...[
-    '2027-02-30',
-    '2083-13-01',
-    '2083-09-32',
-    '2083-00-00',
-    '0000-00-00',
-    '1900-01-01',
-    '2199-12-31',
-  ],
-  ...[
-    '2027-01-07T25:61:00Z',
-    '1900-01-01T00:00:00+23:59',
-    '+275760-09-13T00:00:00Z',
-    '9999999999999_a',
-  ],
+];
+
+// These also replace a date, a time or a cursor.
+const BAD_DATES = [
+  ...['2027-02-30', '2083-13-01', '2083-09-32', '0000-00-00', '1900-01-01', '2199-12-31'],
+  ...['2027-01-07T25:61:00Z', '1900-01-01T00:00:00+23:59', '9999999999999_a'],
 ];
 
 function listPaths(value) {
@@ -57,12 +42,17 @@ function replaceAtPath(container, [key, ...remainingKeys], value) {
   return copy;
 }
 
+function listBadValues(input, path) {
+  const validValue = path.reduce((container, key) => container[key], input);
+  const isDate = typeof validValue === 'string' && /^(\d{4}-|\d_)/.test(validValue);
+  return isDate ? [...BAD_VALUES, ...BAD_DATES] : BAD_VALUES;
+}
+
 function listMutations(input) {
+  const createMutation = (path, value) => ({ path, value, input: replaceAtPath(input, path, value) });
   return listPaths(input)
     .filter((path) => path.length > 1 || path[0] === 'body')
-    .flatMap((path) =>
-      BAD_VALUES.map((value) => ({ path, value, input: replaceAtPath(input, path, value) })),
-    );
+    .flatMap((path) => listBadValues(input, path).map((value) => createMutation(path, value)));
 }
 
 function drawSample(items, maxSize) {

@@ -4,6 +4,7 @@ import { insertPendingPost, insertPublishedPost, readPost } from '../support/pos
 import { insertStory, STORY_REQUEST } from '../support/stories.js';
 import { lockTable } from '../support/tableLock.js';
 import { useCluster } from '../support/useCluster.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const WRITE_COUNT = 24;
 
