@@ -1,5 +1,13 @@
 // A vertical pager driven by touch, mouse drag, wheel and arrow keys.
-import { Children, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+  Children,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 const DRAG_START_DISTANCE = 10;
 const PAGE_TURN_DISTANCE = 50;
@@ -7,6 +15,7 @@ const PAGE_TURN_DISTANCE = 50;
 const WHEEL_BURST_GAP_MS = 80;
 const WHEEL_REPEAT_MS = 900;
 const STEPS_BY_KEY = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
+const PAGE_STYLE = { height: '100%', contain: 'strict' };
 
 export default function Pager({ ref, initialIndex, onIndexChange, children }) {
   const [index, setIndex] = useState(initialIndex);
@@ -14,7 +23,17 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
   const viewportRef = useRef(null);
   const dragRef = useRef({ startY: null, hasMoved: false });
   const wheelRef = useRef({ lastEventMs: -Infinity, lastTurnMs: -Infinity });
-  const lastIndex = Children.count(children) - 1;
+  // Memoized so that a drag moves the pages without rendering them.
+  const pages = useMemo(
+    () =>
+      Children.map(children, (page, pageIndex) => (
+        <div inert={pageIndex !== index} style={PAGE_STYLE}>
+          {page}
+        </div>
+      )),
+    [children, index],
+  );
+  const lastIndex = pages.length - 1;
 
   function setPage(newIndex) {
     if (newIndex < 0 || newIndex > lastIndex) return;
@@ -95,15 +114,12 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
         style={{
           position: 'absolute',
           inset: 0,
+          willChange: 'transform',
           transform: `translateY(calc(${-index * 100}% + ${dragOffset}px))`,
           transition: dragOffset === 0 ? 'transform 220ms ease-out' : 'none',
         }}
       >
-        {Children.map(children, (page, pageIndex) => (
-          <div inert={pageIndex !== index} style={{ height: '100%' }}>
-            {page}
-          </div>
-        ))}
+        {pages}
       </div>
     </div>
   );

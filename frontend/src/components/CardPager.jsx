@@ -1,12 +1,42 @@
 // A vertical pager of full-screen cards. The native pager mounts every child and is only reliable
 // when children are appended, so this component draws the current card and its neighbours, leaves
 // the other pages empty, and remounts the pager when the list changes in any other way.
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerControls from './PagerControls.jsx';
 import { usePlatform } from './PlatformContext.js';
 
 const NEIGHBOUR_COUNT = 2;
+
+// The native pager wraps every child again whenever it renders, so the pages get what changes on
+// a swipe through these contexts, and the pager renders only when pages are added.
+const CurrentIndexContext = createContext(0);
+const RenderPageContext = createContext(null);
+
+function DrawnPage({ index, isCurrent }) {
+  const renderPage = useContext(RenderPageContext);
+  // A neighbour is drawn in a background render, which yields to touches and to the current card.
+  const isReady = useDeferredValue(true, isCurrent);
+  return (
+    <View collapsable={false} aria-hidden={!isCurrent} style={styles.page}>
+      {(isReady || isCurrent) && renderPage(index)}
+    </View>
+  );
+}
+
+function Page({ index }) {
+  const distance = Math.abs(index - useContext(CurrentIndexContext));
+  return distance <= NEIGHBOUR_COUNT && <DrawnPage index={index} isCurrent={distance === 0} />;
+}
 
 /** Returns the index in `keys` of the current card or, if it is gone, of the next that remains. */
 function findRestoredIndex(previousKeys, previousIndex, keys) {
@@ -43,26 +73,28 @@ export default function CardPager({ keys, renderCard, footer, initialIndex = 0, 
   }, [position.index, position.mountCount]);
 
   const pageCount = keys.length + (footer ? 1 : 0);
-  const pages = Array.from({ length: pageCount }, (_, index) => {
-    const isCurrent = index === position.index;
-    const isDrawn = Math.abs(index - position.index) <= NEIGHBOUR_COUNT;
-    return (
-      <View key={index} collapsable={false} aria-hidden={!isCurrent} style={styles.page}>
-        {isDrawn && (index < keys.length ? renderCard(keys[index]) : footer)}
-      </View>
-    );
-  });
-
-  return (
-    <View style={styles.container}>
+  const pager = useMemo(
+    () => (
       <Pager
         key={position.mountCount}
         ref={pagerRef}
         initialIndex={position.initialIndex}
         onIndexChange={(index) => setPosition((previous) => ({ ...previous, index }))}
       >
-        {pages}
+        {Array.from({ length: pageCount }, (_, index) => (
+          <Page key={index} index={index} />
+        ))}
       </Pager>
+    ),
+    [pageCount, position.mountCount, position.initialIndex],
+  );
+  const renderPage = (index) => (index < keys.length ? renderCard(keys[index]) : footer);
+
+  return (
+    <View style={styles.container}>
+      <CurrentIndexContext value={position.index}>
+        <RenderPageContext value={renderPage}>{pager}</RenderPageContext>
+      </CurrentIndexContext>
       <PagerControls
         index={position.index}
         pageCount={pageCount}
