@@ -76,5 +76,12 @@ export const storyIdsQuerySchema = z.object({
 export const reactionRequestSchema = z.object({ type: z.enum(REACTION_TYPES).nullable() });
 export const reactionSchema = storySchema.pick({ reactionCounts: true, myReaction: true });
 
+export const storyStatusListSchema = createListSchema(
+  reactionSchema.extend({
+    id: z.string(),
+    checksum: z.int().describe('Changes with any field of the story except its reactions.'),
+  }),
+);
+
 /** Whether `story` is about a person, as a condolence or congratulations post is. */
 export const isTribute = (story) => ['condolence', 'congratulations'].includes(story.postType);

@@ -8,7 +8,9 @@ import {
   storyIdsQuerySchema,
   storyListSchema,
   storySchema,
+  storyStatusListSchema,
 } from '@sarsarti/rules/schemas/story.js';
+import { toStoryStatus } from '@sarsarti/rules/storyChecksum.js';
 import { toSinglePage } from '../lib/pagination.js';
 import { getFeedPayload } from '../lib/stories/cachedFeed.js';
 import { countNewStories } from '../lib/stories/feed.js';
@@ -43,6 +45,18 @@ export const storyRoutes = [
     response: storyListSchema,
     handle: async (services, { viewer, query }) =>
       toSinglePage(await findVisibleStoriesByIds(services, { viewer, ids: query.ids })),
+  },
+  {
+    method: 'get',
+    path: '/story-statuses',
+    summary: 'Get the checksums and reactions of stories; those that are unavailable are omitted',
+    permission: 'public',
+    query: storyIdsQuerySchema,
+    response: storyStatusListSchema,
+    async handle(services, { viewer, query }) {
+      const stories = await findVisibleStoriesByIds(services, { viewer, ids: query.ids });
+      return toSinglePage(stories.map(toStoryStatus));
+    },
   },
   {
     method: 'get',

@@ -18,6 +18,7 @@ const post = { type: 'congratulations', fields: { name: 'Anjali' }, imageUrl: '/
 const SAMPLE_REQUESTS = {
   'POST /auth/signin': [{ body: { termsAcceptedAt: NOW } }],
   'GET /stories': [{ query: { ids: storyId } }],
+  'GET /story-statuses': [{ query: { ids: storyId } }],
   'PUT /stories/:id/reaction': [{ param: storyId, body: { type: 'love' } }],
   'GET /rates': ['forex', 'metal', 'fuel'].map((kind) => ({ query: { kind } })),
   'GET /rates/history': [{ query: { kind: 'metal' } }],

@@ -1,5 +1,6 @@
 // The in-memory API's responses, by route. A write is remembered until the page reloads, so that
 // the screen shows it; nothing is validated, authorized or moderated.
+import { toStoryStatus } from '@sarsarti/rules/storyChecksum.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { computeStreak } from '@sarsarti/rules/streak.js';
 import { FIXED_USER, signIn } from '../signIn.js';
@@ -75,6 +76,8 @@ function createStoryHandlers() {
     'GET /feed/new-count': () => ({ count: 0 }),
     'GET /search': findByQuery,
     'GET /stories': ({ query }) => buildList(findByIds(query.ids.split(','))),
+    'GET /story-statuses': ({ query }) =>
+      buildList(findByIds(query.ids.split(',')).map(toStoryStatus)),
     'GET /packs/today': () => ({ date: TODAY, storyIds: PACK_IDS, items: findByIds(PACK_IDS) }),
     'PUT /stories/:id/reaction'({ params, body: { type } }) {
       const [story] = findByIds([params.id]);
