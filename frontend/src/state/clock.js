@@ -1,14 +1,18 @@
 // The current time on the server's word: the device clock plus the last measured offset.
 import { z } from 'zod';
 import { create } from 'zustand';
-import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
+import { DAY_MS, toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { createPersistedStore } from './persistedStore.js';
 
 const TICK_INTERVAL_MS = 30_000;
 // The Date header has one-second resolution and arrives late, so smaller changes are noise.
 const MIN_OFFSET_CHANGE_MS = 5000;
+const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
 
-const useClockOffset = createPersistedStore('clock', z.object({ offsetMs: z.number().catch(0) }));
+const useClockOffset = createPersistedStore(
+  'clock',
+  z.object({ offsetMs: z.number().min(-MAX_OFFSET_MS).max(MAX_OFFSET_MS).catch(0) }),
+);
 const useTick = create(() => ({ nowMs: Date.now() }));
 
 export const getNowMs = () => Date.now() + useClockOffset.getState().offsetMs;

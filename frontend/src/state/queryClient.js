@@ -1,9 +1,11 @@
 // The one query cache. A query with `meta: { persist: true }` is also saved on the device, under
-// its own storage key, because Android cannot read a stored value above about 1 MB.
+// its own storage key, because Android cannot read a stored value above about 1 MB. It
+// needs a schema in persistedQuerySchemas.js.
 import { hashKey, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { platform } from '../services/platform.js';
+import { isValidQueryData } from './persistedQuerySchemas.js';
 
 const STORAGE_PREFIX = 'query';
 const CACHE_FORMAT_VERSION = '1';
@@ -22,10 +24,20 @@ export const queryClient = new QueryClient({
   },
 });
 
+// The persister deletes an entry for which this throws.
+function deserializeQuery(json) {
+  const query = JSON.parse(json);
+  if (!isValidQueryData(query.queryKey, query.state.data)) {
+    throw new Error(`The saved query ${query.queryHash} does not match its schema.`);
+  }
+  return query;
+}
+
 const persister = createQueryPersister({
   prefix: STORAGE_PREFIX,
   buster: CACHE_FORMAT_VERSION,
   maxAge: Infinity,
+  deserialize: deserializeQuery,
   storage: {
     getItem: (key) => platform.storage.getItem(key),
     setItem: (key, value) => platform.storage.setItem(key, value).catch(console.warn),
