@@ -1,20 +1,31 @@
+const objectUrls = {};
+
 const openCache = () => caches.open('offline-images');
-const toObjectUrl = async (response) => URL.createObjectURL(await response.blob());
+
+async function createObjectUrl(fileName, response) {
+  objectUrls[fileName] = URL.createObjectURL(await response.blob());
+  return objectUrls[fileName];
+}
 
 export const imageCache = {
   async list() {
     const cache = await openCache();
-    const readEntry = async (request) => [
-      request.url.split('/').at(-1),
-      await toObjectUrl(await cache.match(request)),
-    ];
-    return Object.fromEntries(await Promise.all((await cache.keys()).map(readEntry)));
+    // Both lists are in insertion order.
+    const [requests, responses] = await Promise.all([cache.keys(), cache.matchAll()]);
+    await Promise.all(
+      requests.map(({ url }, index) => createObjectUrl(url.split('/').at(-1), responses[index])),
+    );
+    return { ...objectUrls };
   },
   async download(url, fileName) {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`Download of ${url} returned status ${response.status}.`);
     await (await openCache()).put(`/${fileName}`, response.clone());
-    return toObjectUrl(response);
+    return createObjectUrl(fileName, response);
   },
-  remove: async (fileName) => (await openCache()).delete(`/${fileName}`),
+  async remove(fileName) {
+    URL.revokeObjectURL(objectUrls[fileName]);
+    delete objectUrls[fileName];
+    await (await openCache()).delete(`/${fileName}`);
+  },
 };

@@ -7,7 +7,10 @@ function decodePlaceholder(placeholder) {
   return thumbHashToDataURL(Uint8Array.from(atob(placeholder), (byte) => byte.charCodeAt(0)));
 }
 
-/** An image over its blurred ThumbHash `placeholder`. Without `alt` it is decorative. */
+/**
+ * An image over its blurred ThumbHash `placeholder`, which shows alone while `uri` is null. Without
+ * `alt` it is decorative.
+ */
 export default function Picture({
   uri,
   placeholder,
@@ -26,14 +29,16 @@ export default function Picture({
       {Boolean(placeholderUri) && (
         <Image source={{ uri: placeholderUri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
       )}
-      <Image
-        source={{ uri }}
-        accessible={Boolean(alt)}
-        aria-label={alt}
-        resizeMode={resizeMode}
-        style={StyleSheet.absoluteFill}
-        {...imageProps}
-      />
+      {uri !== null && (
+        <Image
+          source={{ uri }}
+          accessible={Boolean(alt)}
+          aria-label={alt}
+          resizeMode={resizeMode}
+          style={StyleSheet.absoluteFill}
+          {...imageProps}
+        />
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { fetchFeedPage, fetchNewStoryCount } from '../services/api/stories.js';
 import { queryClient } from './queryClient.js';
-import { getRetainedIds, retainStories } from './stories/offlineStories.js';
+import { evictUnusedStories, getRetainedIds, retainStories } from './stories/offlineStories.js';
 import { cacheStoryList, getCachedStory, useVisibleStoryIds } from './stories/storyCache.js';
 import { showErrorToast } from './toasts.js';
 
@@ -43,6 +43,7 @@ function getOfflineIds(filter) {
 async function loadPage(filter, cursor) {
   const page = await cacheStoryList(fetchFeedPage({ ...filter, cursor }));
   retainFeedStories(page.storyIds);
+  evictUnusedStories();
   return page;
 }
 

@@ -15,6 +15,7 @@ const PHOTO_FRACTION = 0.86;
 function useAspectRatio(uri) {
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   useEffect(() => {
+    if (!uri) return;
     Image.getSize(
       uri,
       (width, height) => setAspectRatio(width / height),

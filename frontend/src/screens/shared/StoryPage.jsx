@@ -4,14 +4,14 @@ import { memo } from 'react';
 import StoryCard from '../../components/story/StoryCard.jsx';
 import { useBsCorrections } from '../../state/calendar.js';
 import { useNowMs } from '../../state/clock.js';
-import { useImageUri } from '../../state/stories/offlineImages.js';
+import { useCardImageUri } from '../../state/stories/offlineImages.js';
 import { useStory } from '../../state/stories/storyCache.js';
 import StoryActions from './StoryActions.jsx';
 
 export default memo(function StoryPage({ storyId }) {
   const navigation = useNavigation();
   const { story } = useStory(storyId);
-  const imageUri = useImageUri(story?.imageUrls[0]);
+  const imageUri = useCardImageUri(story?.imageUrls[0]);
   const nowMs = useNowMs();
   const bsCorrections = useBsCorrections();
   if (!story) return null;

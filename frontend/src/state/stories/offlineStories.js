@@ -2,13 +2,22 @@
 import { z } from 'zod';
 import { createPersistedStore } from '../persistedStore.js';
 import { deletePersistedQuery, persistQuery, queryClient } from '../queryClient.js';
-import { loadOfflineImages, syncOfflineImages } from './offlineImages.js';
-import { getCachedStory, getStoryKey, refreshStories, setCachedStory } from './storyCache.js';
+import { loadOfflineImages, retryFailedImages, syncOfflineImages } from './offlineImages.js';
+import {
+  evictStoriesExcept,
+  getCachedStory,
+  getStoryKey,
+  refreshStories,
+  setCachedStory,
+} from './storyCache.js';
 
 const useRetainedLists = createPersistedStore(
   'retainedStories',
   z.object({ lists: z.record(z.string(), z.array(z.string())).catch({}) }),
 );
+
+// The cache keeps a story's identity while its content is unchanged, which saves writing it again.
+const persistedStories = new Map();
 
 const getAllRetainedIds = () => new Set(Object.values(useRetainedLists.getState().lists).flat());
 
@@ -16,6 +25,18 @@ export const getRetainedIds = (listName) => useRetainedLists.getState().lists[li
 
 function getRetainedImageUrls() {
   return [...getAllRetainedIds()].flatMap((id) => getCachedStory(id)?.imageUrls[0] ?? []);
+}
+
+function persistStory(id) {
+  const story = getCachedStory(id);
+  if (story === persistedStories.get(id)) return;
+  persistedStories.set(id, story);
+  persistQuery(getStoryKey(id));
+}
+
+function deletePersistedStory(id) {
+  persistedStories.delete(id);
+  deletePersistedQuery(getStoryKey(id));
 }
 
 /**
@@ -27,26 +48,33 @@ export function retainStories(listName, ids) {
   useRetainedLists.setState(({ lists }) => ({ lists: { ...lists, [listName]: ids } }));
   const currentIds = getAllRetainedIds();
 
-  for (const id of currentIds) if (!previousIds.has(id)) persistQuery(getStoryKey(id));
-  for (const id of previousIds) if (!currentIds.has(id)) deletePersistedQuery(getStoryKey(id));
-  syncOfflineImages(getRetainedImageUrls);
+  for (const id of currentIds) if (!previousIds.has(id)) persistStory(id);
+  for (const id of previousIds) if (!currentIds.has(id)) deletePersistedStory(id);
+  syncOfflineImages();
 }
+
+/** Frees the memory of stories that are not retained, on screen or in a loaded list. */
+export const evictUnusedStories = () => evictStoriesExcept(getAllRetainedIds());
 
 function persistUpdatedStory({ action, query }) {
   const [scope, id] = query.queryKey;
   if (action?.type === 'success' && scope === 'story' && getAllRetainedIds().has(id)) {
-    persistQuery(query.queryKey);
-    syncOfflineImages(getRetainedImageUrls);
+    persistStory(id);
+    syncOfflineImages();
   }
 }
 
 export const offlineStoriesSubject = {
   stores: [useRetainedLists],
   start() {
+    for (const id of getAllRetainedIds()) persistedStories.set(id, getCachedStory(id));
     queryClient.getQueryCache().subscribe(persistUpdatedStory);
-    return loadOfflineImages();
+    return loadOfflineImages(getRetainedImageUrls);
   },
-  sync: () => refreshStories([...getAllRetainedIds()]),
+  sync() {
+    retryFailedImages();
+    return refreshStories([...getAllRetainedIds()]);
+  },
   clearMemberData() {
     for (const [, story] of queryClient.getQueriesData({ queryKey: ['story'] })) {
       if (story?.myReaction) setCachedStory(story.id, { ...story, myReaction: null });

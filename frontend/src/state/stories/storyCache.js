@@ -1,15 +1,17 @@
 // Each story is cached once, under ['story', id]. Lists hold ids, so every screen shows the same
 // story. A cached null means that the story is no longer available.
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { MAX_STORY_IDS } from '@sarsarti/rules/schemas/story.js';
-import { fetchStoriesByIds } from '../../services/api/stories.js';
+import { computeStoryChecksum } from '@sarsarti/rules/storyChecksum.js';
+import { fetchStoriesByIds, fetchStoryStatuses } from '../../services/api/stories.js';
 import { useBlockedAuthorIds } from '../blocks.js';
 import { queryClient } from '../queryClient.js';
 
 // Lets lists re-render when a story becomes unavailable, without observing every story.
 const useUnavailableIds = create(() => ({}));
+const mountedIdLists = new Set();
 
 export const getStoryKey = (id) => ['story', id];
 export const getCachedStory = (id) => queryClient.getQueryData(getStoryKey(id));
@@ -39,13 +41,56 @@ export async function cacheStoryList(pendingRequest) {
   return { ...otherFields, storyIds: items.map((story) => story.id) };
 }
 
-/** Fetches `ids` into the cache, and marks those that the server omits as unavailable. */
+function markOmittedAsUnavailable(requestedIds, returnedIds) {
+  for (const id of requestedIds) if (!returnedIds.includes(id)) setCachedStory(id, null);
+}
+
+/** Updates the reactions of cached stories, and returns the ids of those whose content changed. */
+async function revalidateStories(ids) {
+  if (ids.length === 0) return [];
+  const requestedAtMs = Date.now();
+  const { items } = await fetchStoryStatuses(ids);
+  markOmittedAsUnavailable(
+    ids,
+    items.map((status) => status.id),
+  );
+
+  const changedIds = [];
+  for (const { id, checksum, ...reaction } of items) {
+    const story = getCachedStory(id);
+    if (!story || computeStoryChecksum(story) !== checksum) changedIds.push(id);
+    else setUnlessNewer(id, { ...story, ...reaction }, requestedAtMs);
+  }
+  return changedIds;
+}
+
+async function downloadStories(ids) {
+  if (ids.length === 0) return;
+  const { storyIds } = await cacheStoryList(fetchStoriesByIds(ids));
+  markOmittedAsUnavailable(ids, storyIds);
+}
+
+/** Brings `ids` up to date in the cache. Only new and changed stories are downloaded whole. */
 export async function refreshStories(ids) {
   for (let offset = 0; offset < ids.length; offset += MAX_STORY_IDS) {
     const batchIds = ids.slice(offset, offset + MAX_STORY_IDS);
-    const { storyIds } = await cacheStoryList(fetchStoriesByIds(batchIds));
-    for (const id of batchIds) if (!storyIds.includes(id)) setCachedStory(id, null);
+    const missingIds = batchIds.filter((id) => getCachedStory(id) === undefined);
+    const changedIds = await revalidateStories(batchIds.filter((id) => !missingIds.includes(id)));
+    await downloadStories([...missingIds, ...changedIds]);
   }
+}
+
+const listPagedStoryIds = (query) =>
+  query.state.data?.pages?.flatMap((page) => page.storyIds ?? []) ?? [];
+
+/** Removes from memory the stories that are not in `keptIds`, in a loaded list or on screen. */
+export function evictStoriesExcept(keptIds) {
+  const pagedIds = queryClient.getQueryCache().getAll().flatMap(listPagedStoryIds);
+  const usedIds = new Set([...keptIds, ...pagedIds, ...[...mountedIdLists].flat()]);
+  queryClient.removeQueries({
+    queryKey: ['story'],
+    predicate: (query) => query.getObserversCount() === 0 && !usedIds.has(query.queryKey[1]),
+  });
 }
 
 /**
@@ -69,6 +114,10 @@ export function useStory(id, { staleTime = 'static' } = {}) {
 export function useVisibleStoryIds(ids) {
   const blockedAuthorIds = useBlockedAuthorIds();
   const unavailableIds = useUnavailableIds();
+  useEffect(() => {
+    mountedIdLists.add(ids);
+    return () => mountedIdLists.delete(ids);
+  }, [ids]);
   return useMemo(
     () =>
       ids.filter((id) => {
