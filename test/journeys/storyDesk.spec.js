@@ -66,7 +66,8 @@ test('an editor signs in and publishes a story with a photo, and a reader opens 
   await getCurrentTitle(app).click();
   await expect(app.getByText('Tickets are free until Saturday.')).toBeVisible();
   await expect(app.getByText('Photo: Maya Gurung')).toBeVisible();
-  await expect(app.locator('img[src*="/media/"]').last()).not.toHaveJSProperty('naturalWidth', 0);
+  const photos = app.locator('img[src*="/media/"], img[src^="blob:"]');
+  await expect(photos.last()).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('the preview sets the text as the card on a small phone does', async ({
