@@ -4,6 +4,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+const MAX_BUNDLE_BYTES = 4_500_000;
 const HERMESC_PATHS = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
@@ -33,6 +34,12 @@ function assertNoUnshippedSources(sourceMapPath) {
     throw new Error(`The release bundle contains ${unshippedSources.join(', ')}.`);
 }
 
+function assertWithinSizeLimit(bundlePath) {
+  if (statSync(bundlePath).size > MAX_BUNDLE_BYTES) {
+    throw new Error(`${bundlePath} is larger than MAX_BUNDLE_BYTES (${MAX_BUNDLE_BYTES}).`);
+  }
+}
+
 mkdirSync('build', { recursive: true });
 for (const platform of ['android', 'ios']) {
   const bundlePath = `build/${platform}.bundle`;
@@ -53,4 +60,5 @@ for (const platform of ['android', 'ios']) {
   console.log(
     `${platform}: ${formatSize(bundlePath)} of JavaScript, ${formatSize(`${bundlePath}.hbc`)} of bytecode`,
   );
+  assertWithinSizeLimit(bundlePath);
 }
