@@ -49,7 +49,11 @@ function listBadValues(input, path) {
 }
 
 function listMutations(input) {
-  const createMutation = (path, value) => ({ path, value, input: replaceAtPath(input, path, value) });
+  const createMutation = (path, value) => ({
+    path,
+    value,
+    input: replaceAtPath(input, path, value),
+  });
   return listPaths(input)
     .filter((path) => path.length > 1 || path[0] === 'body')
     .flatMap((path) => listBadValues(input, path).map((value) => createMutation(path, value)));

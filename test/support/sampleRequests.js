@@ -17,7 +17,13 @@ const SAMPLE_UPLOADS = {
   },
   '/desk/imports/cricsheet': { file: buildCricsheetFile(), serialize: JSON.stringify },
   '/desk/imports/feed': {
-    file: { outlet: 'Courier', title: 'Bridge opens', summary: 'It is open.', link: '', date: '2027-01-07' },
+    file: {
+      outlet: 'Courier',
+      title: 'Bridge opens',
+      summary: 'It is open.',
+      link: '',
+      date: '2027-01-07',
+    },
     serialize: ({ outlet, title, summary, link, date }) =>
       buildRss(
         [
