@@ -102,7 +102,7 @@ export default function RateForm({ kind, desk }) {
                 <Table.Th
                   key={field}
                   ta="right"
-                  w={{ base: kind === 'forex' ? 104 : 140, sm: 180 }}
+                  w={{ base: kind === 'forex' ? 104 : 148, sm: 180 }}
                 >
                   {FIELD_LABELS[field]} (Rs)
                 </Table.Th>
