@@ -57,18 +57,18 @@ async function refreshTimestamps(services, row, story) {
  * Inserts the demo stories that are missing, and re-dates those that were seeded on an earlier
  * Nepal day and not modified since. No other row is written.
  */
-export async function seedStories(services) {
+export async function seedStories(services, stories = DEMO_STORIES) {
   // isUnmodified needs `updatedAt` and `publishedAt` to derive from the same instant.
   const now = services.clock.now();
   const fixedClockServices = { ...services, clock: { now: () => now } };
 
   const rows = await services.db.story.findMany({
-    where: { id: { in: DEMO_STORIES.map((story) => story.id) } },
+    where: { id: { in: stories.map((story) => story.id) } },
     select: { id: true, status: true, publishedAt: true, updatedAt: true },
   });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const existingStories = DEMO_STORIES.filter((story) => rowsById.has(story.id));
-  const missingStories = DEMO_STORIES.filter((story) => !rowsById.has(story.id));
+  const existingStories = stories.filter((story) => rowsById.has(story.id));
+  const missingStories = stories.filter((story) => !rowsById.has(story.id));
 
   await insertStories(fixedClockServices, missingStories);
   for (const story of existingStories) {

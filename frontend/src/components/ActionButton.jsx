@@ -41,7 +41,13 @@ export default function ActionButton({
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
-      <Typography variant="bodyStrong" color={foreground} align="center" style={styles.label}>
+      <Typography
+        variant="bodyStrong"
+        maxFontSizeMultiplier={1.5}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

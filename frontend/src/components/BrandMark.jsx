@@ -2,16 +2,12 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { BRAND_MARK } from '@sarsarti/rules/tokens.js';
 import { useAppTheme } from '../theme/theme.js';
 
-export default function BrandMark({
-  size = BRAND_MARK.size,
-  color = 'accent',
-  chevronColor = 'onAccent',
-}) {
+export default function BrandMark({ color = 'accent', chevronColor = 'onAccent' }) {
   const { colors } = useAppTheme();
   return (
     <Svg
-      width={size}
-      height={size}
+      width={BRAND_MARK.size}
+      height={BRAND_MARK.size}
       viewBox={`0 0 ${BRAND_MARK.size} ${BRAND_MARK.size}`}
       aria-hidden
     >

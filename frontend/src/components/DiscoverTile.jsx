@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../theme/theme.js';
+import { useIsLargeText } from '../utils/largeText.js';
 import IconBadge from './IconBadge.jsx';
 import Panel from './Panel.jsx';
 import SkeletonBlock from './SkeletonBlock.jsx';
@@ -21,8 +22,9 @@ export default function DiscoverTile({
   children,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Panel onPress={onPress} style={styles.tile}>
+    <Panel onPress={onPress} style={[styles.tile, !isLargeText && styles.inRow]}>
       <View style={styles.header}>
         <IconBadge icon={icon} />
         <View style={styles.title}>
@@ -46,7 +48,7 @@ export default function DiscoverTile({
         </Typography>
       )}
       {Boolean(caption) && (
-        <Typography variant="caption" color="muted">
+        <Typography variant="caption" color="muted" style={!value && styles.value}>
           {caption}
         </Typography>
       )}
@@ -56,7 +58,8 @@ export default function DiscoverTile({
 }
 
 const useStyles = createStyleHook(() => ({
-  tile: { flex: 1, padding: 12 },
+  tile: { padding: 12 },
+  inRow: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   // The negative margin keeps "Gold & Silver" on one line at a width of 360.
   title: { flex: 1, marginRight: -8 },

@@ -10,7 +10,12 @@ export default function OfflineBanner() {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} color="page" />
-      <Typography variant="captionStrong" color="page" style={styles.text}>
+      <Typography
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.3}
+        color="page"
+        style={styles.text}
+      >
         {t('common.offlineBanner')}
       </Typography>
     </View>

@@ -9,7 +9,11 @@ export default function Pill({ label, isSelected, style, ...props }) {
   return (
     <Touchable style={[styles.target, style]} {...props}>
       <View style={[styles.pill, isSelected && styles.selected]}>
-        <Typography variant="label" color={isSelected ? 'onAccent' : 'secondary'}>
+        <Typography
+          variant="label"
+          maxFontSizeMultiplier={1.5}
+          color={isSelected ? 'onAccent' : 'secondary'}
+        >
           {label}
         </Typography>
       </View>

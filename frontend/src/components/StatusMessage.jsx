@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../theme/theme.js';
+import { useIsLargeText } from '../utils/largeText.js';
 import ActionButton from './ActionButton.jsx';
 import StatusArtwork from './StatusArtwork.jsx';
 import Typography from './Typography.jsx';
@@ -7,14 +8,21 @@ import Typography from './Typography.jsx';
 /** An empty, error or offline state. `action` is an optional `{ label, onPress }`. */
 export default function StatusMessage({ icon, title, message, action }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <StatusArtwork icon={icon} />
-      <Typography variant="subtitle" align="center" style={styles.title}>
+      {/* This view does not scroll, so large text takes the space of the artwork. */}
+      {!isLargeText && <StatusArtwork icon={icon} />}
+      <Typography
+        variant="subtitle"
+        align="center"
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
         {title}
       </Typography>
       {Boolean(message) && (
-        <Typography color="secondary" align="center">
+        <Typography color="secondary" align="center" maxFontSizeMultiplier={1.6}>
           {message}
         </Typography>
       )}

@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 import { useLocale } from '../i18n/useLocale.js';
 import { createStyleHook } from '../theme/theme.js';
+import { useIsLargeText } from '../utils/largeText.js';
 import IconAction from './IconAction.jsx';
 import Typography from './Typography.jsx';
 
 /** A screen's header. Without `onBack` it shows the large title of a tab. */
 export default function TitleBar({ title, onBack, isModal, actions }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useLocale();
   return (
     <View style={[styles.bar, onBack && styles.barWithBack]}>
@@ -17,14 +19,21 @@ export default function TitleBar({ title, onBack, isModal, actions }) {
           onPress={onBack}
         />
       )}
-      <View style={styles.title}>
-        {Boolean(title) && (
-          <Typography role="heading" variant={onBack ? 'headline' : 'title'} numberOfLines={1}>
-            {title}
-          </Typography>
-        )}
+      <View style={styles.content}>
+        <View style={isLargeText ? styles.wrappingTitle : styles.title}>
+          {Boolean(title) && (
+            <Typography
+              role="heading"
+              variant={onBack ? 'headline' : 'title'}
+              numberOfLines={isLargeText ? 2 : 1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Typography>
+          )}
+        </View>
+        <View style={styles.actions}>{actions}</View>
       </View>
-      {actions}
     </View>
   );
 }
@@ -38,5 +47,9 @@ const useStyles = createStyleHook(({ gutter }) => ({
     gap: 6,
   },
   barWithBack: { paddingLeft: 6 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flex: 1 },
+  // Keeps its own width, which moves actions that do not fit to a second line.
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -8,6 +8,7 @@ const buildTheme = (name) => ({
   isDark: name === 'dark',
   colors: PALETTES[name],
   typography: TYPOGRAPHY,
+  allowFontScaling: true,
   radii: RADII,
   gutter: GUTTER,
   touchSize: MIN_TOUCH_SIZE,

@@ -24,9 +24,7 @@ export default function CodeField({ label, value, isInvalid, onChange }) {
               isFocused && index === value.length && styles.focused,
             ]}
           >
-            <Typography variant="title" maxFontSizeMultiplier={1.4}>
-              {value[index]}
-            </Typography>
+            <Typography variant="title">{value[index]}</Typography>
           </View>
         ))}
       </View>

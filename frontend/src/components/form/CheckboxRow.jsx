@@ -20,7 +20,7 @@ export default function CheckboxRow({ label, isChecked, onChange }) {
         size={28}
         color={isChecked ? 'accent' : 'secondary'}
       />
-      <Typography variant="label" style={styles.label}>
+      <Typography variant="label" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Typography>
     </Touchable>

@@ -19,6 +19,7 @@ export default function SegmentedChoice({ label, options, value, onChange }) {
         >
           <Typography
             variant="label"
+            maxFontSizeMultiplier={1.3}
             align="center"
             color={option.value === value ? 'onAccent' : 'secondary'}
           >

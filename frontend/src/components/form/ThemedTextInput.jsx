@@ -9,6 +9,8 @@ export default function ThemedTextInput({ variant = 'body', style, ...props }) {
   const { fontFamily, fontSize } = typography[variant];
   return (
     <TextInput
+      maxFontSizeMultiplier={1.6}
+
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={themeName}

@@ -105,7 +105,14 @@ export default function PastDatePicker({ value, today, bsCorrections, onChange }
       </View>
       <View aria-hidden style={styles.row}>
         {SHORT_WEEKDAY_NAMES[language].map((name) => (
-          <Typography key={name} variant="small" color="muted" align="center" style={styles.column}>
+          <Typography
+            key={name}
+            variant="small"
+            maxFontSizeMultiplier={1.4}
+            color="muted"
+            align="center"
+            style={styles.column}
+          >
             {name}
           </Typography>
         ))}

@@ -7,16 +7,19 @@ import { getCardDesign } from '../story/cardDesigns.js';
 import { NewsShareBody, TributeShareBody } from './ShareCardBodies.jsx';
 import ShareCardFooter from './ShareCardFooter.jsx';
 
+// The recipient gets the same image whatever the sender's text size.
+const CARD_THEME = { ...THEMES.light, allowFontScaling: false };
+
 /** `bodyProps` are `imageUri`, `imageProps` (load handlers) and `bsCorrections`. */
 export default function ShareCard({ ref, story, link, width, ...bodyProps }) {
   const { background } = getCardDesign(story);
   const Body = isTribute(story) ? TributeShareBody : NewsShareBody;
   return (
-    <AppThemeContext value={THEMES.light}>
+    <AppThemeContext value={CARD_THEME}>
       <View
         ref={ref}
         collapsable={false}
-        style={{ width, backgroundColor: THEMES.light.colors[background] }}
+        style={{ width, backgroundColor: CARD_THEME.colors[background] }}
       >
         <Body story={story} {...bodyProps} />
         <ShareCardFooter

@@ -34,9 +34,8 @@ export default function ShareCardFooter({ link, width, color }) {
         <Typography
           variant="captionStrong"
           color="onAccent"
-          allowFontScaling={false}
         >{`${t('common.appName')} · ${t('share.tagline')}`}</Typography>
-        <Typography variant="caption" color="onAccent" allowFontScaling={false}>
+        <Typography variant="caption" color="onAccent">
           {link.replace(/^https?:\/\//, '')}
         </Typography>
       </View>

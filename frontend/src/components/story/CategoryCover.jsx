@@ -1,5 +1,5 @@
 // The artwork of a story that has no image.
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { CATEGORY_COVERS, COVER_RIDGE_PATHS } from '@sarsarti/rules/tokens.js';
@@ -8,8 +8,13 @@ import Icon from '../Icon.jsx';
 export default function CategoryCover({ category, iconSize = 56, style }) {
   const gradientId = `sky${useId().replace(/\W/g, '')}`;
   const { icon, top, bottom } = CATEGORY_COVERS[category];
+  const [canFitIcon, setCanFitIcon] = useState(true);
   return (
-    <View aria-hidden style={[styles.cover, style]}>
+    <View
+      aria-hidden
+      style={[styles.cover, style]}
+      onLayout={(event) => setCanFitIcon(event.nativeEvent.layout.height >= iconSize)}
+    >
       <Svg
         width="100%"
         height="100%"
@@ -28,7 +33,7 @@ export default function CategoryCover({ category, iconSize = 56, style }) {
           <Path key={path} d={path} fill={top} opacity={0.5} />
         ))}
       </Svg>
-      <Icon name={icon} size={iconSize} color="onScrim" />
+      {canFitIcon && <Icon name={icon} size={iconSize} color="onScrim" />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ const ARC_RADIUS = 98;
 const ARC_HALF_ANGLE = 1.19;
 const ARC_CENTER_Y = VIEW_HEIGHT - ARC_RADIUS - 9;
 
-export const GARLAND_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
+const GARLAND_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
 
 const { amber, orange, yellow } = ARTWORK_COLORS;
 

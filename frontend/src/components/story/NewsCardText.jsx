@@ -7,7 +7,7 @@ import { CARD_TYPE_SCALES } from '@sarsarti/rules/tokens.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import Typography from '../Typography.jsx';
-import { getNextFit, INITIAL_FIT } from './cardFit.js';
+import { getNextFit, INITIAL_FIT, MAX_CAPTION_FONT_SCALE } from './cardFit.js';
 import { formatByline, formatCategoryLine } from './storyLabels.js';
 
 const MAX_TRUNCATED_TITLE_LINES = 3;
@@ -30,7 +30,11 @@ export function TruncatedSummary({ style, children }) {
           </Typography>
         )}
       </View>
-      <Typography variant="captionStrong" color="accent">
+      <Typography
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        color="accent"
+      >
         {t('home.readMore')}
       </Typography>
     </>
@@ -57,7 +61,12 @@ export default function NewsCardText({ story, nowMs, availableHeight }) {
       onLayout={handleLayout}
       style={[styles.text, fit.isTruncated && { height: availableHeight }]}
     >
-      <Typography variant="captionStrong" color="accent" numberOfLines={1}>
+      <Typography
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        color="accent"
+        numberOfLines={1}
+      >
         {formatCategoryLine(story, t)}
       </Typography>
       <Typography
@@ -77,6 +86,7 @@ export default function NewsCardText({ story, nowMs, availableHeight }) {
       )}
       <Typography
         variant="caption"
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         color="muted"
         numberOfLines={1}
         ellipsizeMode="middle"

@@ -3,6 +3,7 @@ import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import Touchable from '../Touchable.jsx';
 import Typography from '../Typography.jsx';
+import { MAX_CAPTION_FONT_SCALE } from './cardFit.js';
 import { formatByline, formatCategoryLine } from './storyLabels.js';
 import StoryPicture from './StoryPicture.jsx';
 
@@ -12,19 +13,29 @@ export default function StoryRow({ story, imageUri, nowMs, children, ...touchabl
   const { t } = useLocale();
   return (
     <Touchable testID="story-row" pressedScale={0.98} style={styles.row} {...touchableProps}>
+      <StoryPicture story={story} uri={imageUri} iconSize={28} style={styles.thumbnail} />
       <View style={styles.text}>
-        <Typography variant="captionStrong" color="accent" numberOfLines={1}>
+        <Typography
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          color="accent"
+          numberOfLines={1}
+        >
           {formatCategoryLine(story, t)}
         </Typography>
         <Typography variant="bodyStrong" numberOfLines={3}>
           {story.title}
         </Typography>
-        <Typography variant="caption" color="muted" numberOfLines={1}>
+        <Typography
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          color="muted"
+          numberOfLines={1}
+        >
           {formatByline(story, nowMs, t)}
         </Typography>
         {children}
       </View>
-      <StoryPicture story={story} uri={imageUri} iconSize={28} style={styles.thumbnail} />
     </Touchable>
   );
 }

@@ -30,7 +30,14 @@ function FittedText({ availableHeight, ...textProps }) {
       onLayout={handleLayout}
       style={[styles.text, fit.isTruncated && { height: availableHeight }]}
     >
-      <TributeText {...textProps} nameProps={{ testID: 'card-title', style: scale.title }}>
+      <TributeText
+        {...textProps}
+        nameProps={{
+          testID: 'card-title',
+          numberOfLines: fit.isTruncated ? 2 : undefined,
+          style: scale.title,
+        }}
+      >
         <Message color="secondary" style={StyleSheet.flatten([scale.summary, styles.message])}>
           {textProps.story.summary.replace(/\s+/g, ' ')}
         </Message>

@@ -1,6 +1,7 @@
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import Typography from '../Typography.jsx';
+import { MAX_CAPTION_FONT_SCALE } from './cardFit.js';
 import { formatByline } from './storyLabels.js';
 import { formatTributeDetails } from './tributeLabels.js';
 
@@ -14,13 +15,20 @@ export default function TributeText({ story, nowMs, bsCorrections, nameProps, ch
         {story.title}
       </Typography>
       {formatTributeDetails(story, locale, bsCorrections).map((line) => (
-        <Typography key={line} variant="caption" color="memorialText" align="center">
+        <Typography
+          key={line}
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          color="memorialText"
+          align="center"
+        >
           {line}
         </Typography>
       ))}
       {children}
       <Typography
         variant="caption"
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         color="muted"
         align="center"
         numberOfLines={1}

@@ -62,7 +62,7 @@ export default {
     endOfSavedMessage: 'इन्टरनेट आएपछि थप समाचार लोड हुनेछन्।',
     backToTop: 'सुरुमा फर्कनुहोस्',
     readAtSource: 'स्रोतमा पढ्नुहोस्: {{source}}',
-    photoCredit: 'तस्बिर: {{credit}}',
+    photoCredit: 'सौजन्य: {{credit}}',
     photoPosition: 'तस्बिर {{number}} / {{total}}',
     previousPhoto: 'अघिल्लो तस्बिर',
     nextPhoto: 'अर्को तस्बिर',

@@ -5,6 +5,7 @@ import Touchable from '../../components/Touchable.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
+import { useIsLargeText } from '../../utils/largeText.js';
 import Screen from '../shared/Screen.jsx';
 import CalendarTile from './calendar/CalendarTile.jsx';
 import HoroscopeTile from './horoscope/HoroscopeTile.jsx';
@@ -15,6 +16,7 @@ import SavedTile from './saved/SavedTile.jsx';
 
 export default function DiscoverScreen({ navigation }) {
   const styles = useStyles();
+  const rowStyle = useIsLargeText() ? styles.column : styles.row;
   const { t } = useLocale();
   return (
     <Screen title={t('common.tabs.Discover')} isScrollable>
@@ -25,25 +27,23 @@ export default function DiscoverScreen({ navigation }) {
         style={styles.search}
       >
         <Icon name="magnify" color="muted" />
-        <Typography color="muted" style={styles.searchLabel}>
+        <Typography color="muted" maxFontSizeMultiplier={1.3} style={styles.searchLabel}>
           {t('discover.search')}
         </Typography>
       </Touchable>
-      <View style={styles.row}>
-        <CalendarTile />
-      </View>
-      <View style={styles.row}>
+      <CalendarTile />
+      <View style={rowStyle}>
         <RateTile kind="forex" />
         <RateTile kind="metal" />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <RateTile kind="fuel" />
         <HoroscopeTile />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <PollTile />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <MemesTile />
         <SavedTile />
       </View>
@@ -62,5 +62,6 @@ const useStyles = createStyleHook(({ colors, radii, gutter }) => ({
     backgroundColor: colors.fill,
   },
   searchLabel: { flex: 1 },
+  column: { gap: 12 },
   row: { flexDirection: 'row', gap: 12 },
 }));

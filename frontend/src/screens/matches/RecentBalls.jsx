@@ -14,20 +14,26 @@ export default function RecentBalls({ balls }) {
       <Typography variant="caption" color="muted" style={styles.title}>
         {t('matches.lastBalls')}
       </Typography>
-      {balls.map(({ label, kind }, index) => (
-        <View key={index} style={[styles.ball, styles[kind]]}>
-          <Typography variant="captionStrong" color={TEXT_COLORS[kind]} maxFontSizeMultiplier={1.2}>
-            {localizeDigits(label, language)}
-          </Typography>
-        </View>
-      ))}
+      <View style={styles.row}>
+        {balls.map(({ label, kind }, index) => (
+          <View key={index} style={[styles.ball, styles[kind]]}>
+            <Typography
+              variant="captionStrong"
+              color={TEXT_COLORS[kind]}
+              maxFontSizeMultiplier={1.2}
+            >
+              {localizeDigits(label, language)}
+            </Typography>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  title: { flexGrow: 1 },
   ball: {
     minWidth: 32,
     height: 32,

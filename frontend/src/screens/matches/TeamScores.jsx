@@ -34,7 +34,7 @@ function TeamScore({ match, teamIndex, isLarge }) {
         {localizeTeamName(match.teams[teamIndex], language)}
       </Typography>
       {score ? (
-        <Typography variant={totalVariant} color={color} maxFontSizeMultiplier={1.3}>
+        <Typography variant={totalVariant} color={color}>
           {localizeDigits(formatScore({ ...score, overs: null }), language)}
           {score.overs && (
             <Text style={styles.overs}>{` (${localizeDigits(score.overs, language)})`}</Text>

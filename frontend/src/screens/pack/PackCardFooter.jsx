@@ -8,9 +8,11 @@ import { formatDuration } from '../../i18n/relativeTime.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useNowMs } from '../../state/clock.js';
 import { createStyleHook } from '../../theme/theme.js';
+import { useIsLargeText } from '../../utils/largeText.js';
 
 export default function PackCardFooter({ date, isLast, onFinish }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useLocale();
   const remainingMs = getDayEnd(date) - useNowMs();
 
@@ -18,7 +20,7 @@ export default function PackCardFooter({ date, isLast, onFinish }) {
     return (
       <View style={styles.footer}>
         <Icon name="fire" color="flame" />
-        <Typography variant="bodyStrong" style={styles.status}>
+        <Typography variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.status}>
           {t('pack.complete')}
         </Typography>
         <ActionButton
@@ -34,14 +36,16 @@ export default function PackCardFooter({ date, isLast, onFinish }) {
   return (
     <View style={styles.footer}>
       <Icon name="clock-outline" size={16} color="muted" />
-      <Typography variant="caption" color="muted" style={styles.status}>
+      <Typography variant="caption" color="muted" maxFontSizeMultiplier={1.4} style={styles.status}>
         {remainingMs > 0
           ? t('pack.timeLeft', { duration: formatDuration(remainingMs) })
           : t('pack.previousPack')}
       </Typography>
-      <Typography variant="caption" color="muted">
-        {t('pack.swipeHint')}
-      </Typography>
+      {!isLargeText && (
+        <Typography variant="caption" color="muted">
+          {t('pack.swipeHint')}
+        </Typography>
+      )}
       <Icon name="chevron-double-up" size={16} color="muted" />
     </View>
   );

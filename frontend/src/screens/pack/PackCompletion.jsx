@@ -25,7 +25,7 @@ export default function PackCompletion({ date }) {
           <View style={styles.halo} />
           <Icon name="fire" size={104} color="flameBright" />
         </View>
-        <Typography role="heading" variant="display" align="center" maxFontSizeMultiplier={1.4}>
+        <Typography role="heading" variant="display" align="center">
           {t('pack.streak', { days: current })}
         </Typography>
         <Typography color="secondary" align="center">

@@ -64,7 +64,6 @@ export default function CalendarTile() {
 
 const useStyles = createStyleHook(({ colors, radii, gutter }) => ({
   tile: {
-    flex: 1,
     paddingLeft: gutter,
     paddingRight: 12,
     paddingVertical: 12,

@@ -51,7 +51,7 @@ function ConvertedDate({ result: { adDate, bsDate }, calendar }) {
         <Typography variant="caption" color="secondary">
           {formatWeekday(adDate, language)}, {texts[calendar]}
         </Typography>
-        <Typography variant="title" color="accent">
+        <Typography variant="title" align="center" color="accent">
           {calendar === 'bs' ? texts.ad : texts.bs}
         </Typography>
       </View>

@@ -33,7 +33,7 @@ function HolidayRow({ holiday, onPress }) {
           </Typography>
         )}
       </View>
-      <Typography variant="caption" color="muted">
+      <Typography variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
         {namedDays[holiday.daysToGo] ?? t('calendar.inDays', { count: holiday.daysToGo })}
       </Typography>
     </Touchable>

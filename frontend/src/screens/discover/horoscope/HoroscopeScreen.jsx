@@ -26,7 +26,7 @@ function OwnSignCard({ sign, onPress }) {
           <Typography variant="subtitle">{formatSign(sign, language)}</Typography>
           <TodayCaption />
         </View>
-        <Typography variant="captionStrong" color="accent">
+        <Typography variant="captionStrong" maxFontSizeMultiplier={1.2} color="accent">
           {t('horoscope.ownSign')}
         </Typography>
       </View>

@@ -7,6 +7,8 @@ import { createStyleHook } from '../../../theme/theme.js';
 import SignEmblem from './SignEmblem.jsx';
 
 const FIRST_LINE_SYLLABLE_COUNT = 5;
+// Three columns leave no room for larger text.
+const MAX_FONT_SCALE = 1.2;
 
 function formatSyllableLines(sign) {
   const syllables = SIGN_DETAILS[sign].syllables.split(' ');
@@ -27,16 +29,26 @@ export default function SignGrid({ highlightedSign, hasSyllables, onSelect }) {
           style={[styles.cell, sign === highlightedSign && styles.highlighted]}
         >
           <SignEmblem sign={sign} size={40} isFilled={sign === highlightedSign} />
-          <Typography variant="bodyStrong" align="center" style={styles.name}>
+          <Typography
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            align="center"
+            style={styles.name}
+          >
             {SIGN_DETAILS[sign][language]}
           </Typography>
           {language === 'en' && (
-            <Typography variant="small" color="secondary">
+            <Typography variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE} color="secondary">
               {SIGN_DETAILS[sign].roman}
             </Typography>
           )}
           {hasSyllables && (
-            <Typography variant="caption" color="muted" align="center">
+            <Typography
+              variant="caption"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color="muted"
+              align="center"
+            >
               {formatSyllableLines(sign)}
             </Typography>
           )}

@@ -50,22 +50,26 @@ export default function PollsScreen() {
   const styles = useStyles();
   const { t } = useLocale();
   const closedPolls = useClosedPolls();
+  const hasClosedPolls = closedPolls.data?.length > 0;
   return (
     <Screen title={t('polls.title')}>
       <PagedList
         query={closedPolls}
         onRefresh={refreshPolls}
+        // After a vote the list has no control, and a keyboard still needs to scroll it.
+        tabIndex={0}
         renderItem={({ item }) => <ClosedPoll poll={item} />}
         ListHeaderComponent={
           <>
             <TodaySection />
-            {closedPolls.data?.length > 0 && (
+            {hasClosedPolls && (
               <Typography role="heading" variant="bodyStrong" style={styles.heading}>
                 {t('polls.pastPolls')}
               </Typography>
             )}
           </>
         }
+        ListHeaderComponentStyle={!hasClosedPolls && styles.header}
         contentContainerStyle={styles.list}
       />
     </Screen>
@@ -74,5 +78,7 @@ export default function PollsScreen() {
 
 const useStyles = createStyleHook(({ gutter }) => ({
   list: { padding: gutter, paddingTop: 4, gap: 12 },
+  // Centres the empty and error states when there are no past polls.
+  header: { flexGrow: 1 },
   heading: { marginTop: 20 },
 }));

@@ -45,7 +45,13 @@ export default function RateCard({ rate }) {
     <Panel style={styles.card}>
       <View style={styles.header}>
         <RateMark code={rate.code} />
-        <Typography role="heading" aria-level={2} variant="bodyStrong" style={styles.name}>
+        <Typography
+          role="heading"
+          aria-level={2}
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}
+        >
           {formats.getName(rate)}
         </Typography>
         {units.length > 1 && (

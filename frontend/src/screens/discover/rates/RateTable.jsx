@@ -11,14 +11,36 @@ import Typography from '../../../components/Typography.jsx';
 import { useNowMs } from '../../../state/clock.js';
 import { usePinnedCodes } from '../../../state/rates.js';
 import { createStyleHook } from '../../../theme/theme.js';
+import { useIsLargeText } from '../../../utils/largeText.js';
 import RateCaption from './RateCaption.jsx';
 import RateMark from './RateMark.jsx';
 import { describeChange, RATE_VIEWS } from './rateViews.js';
 import { useRateFormats } from './useRateFormats.js';
 
+const MAX_CELL_FONT_SCALE = 1.6;
+
 function Cell({ width, ...props }) {
-  const { fontScale } = useWindowDimensions();
-  return <Typography align="right" style={{ minWidth: width * fontScale }} {...props} />;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
+  return (
+    <Typography
+      align="right"
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      style={{ minWidth: width * fontScale }}
+      {...props}
+    />
+  );
+}
+
+/** `children` with `cells` to their right or, at a large text size, below them. */
+function TableLine({ cells, style, children }) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.line, !isLargeText && styles.group, style]}>
+      <View style={[styles.group, !isLargeText && styles.fill]}>{children}</View>
+      <View style={[styles.group, styles.cells]}>{cells}</View>
+    </View>
+  );
 }
 
 /** Returns `{ text, label, variant, color }` for each price cell of a row. */
@@ -58,28 +80,31 @@ function RateRow({ rate, isPinned, isSelected, isOutdated, onPress }) {
       aria-label={spokenParts.filter(Boolean).join(', ')}
       pressedScale={0.98}
       onPress={onPress}
-      style={[styles.line, styles.row]}
     >
-      <RateMark code={rate.code} />
-      <View style={styles.name}>
-        <View style={styles.title}>
-          <Typography variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
-            {title}
-          </Typography>
-          {isPinned && <Icon name="pin" size={14} color="accent" />}
+      <TableLine
+        style={styles.row}
+        cells={cells.map(({ text, label, ...textProps }) => (
+          <Cell key={label} width={view.columnWidth} {...textProps}>
+            {text}
+          </Cell>
+        ))}
+      >
+        <RateMark code={rate.code} />
+        <View style={styles.name}>
+          <View style={styles.title}>
+            <Typography variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
+              {title}
+            </Typography>
+            {isPinned && <Icon name="pin" size={14} color="accent" />}
+          </View>
+          <RateCaption text={caption} change={change} />
+          {staleNote && (
+            <Typography variant="caption" color="flame">
+              {staleNote}
+            </Typography>
+          )}
         </View>
-        <RateCaption text={caption} change={change} />
-        {staleNote && (
-          <Typography variant="caption" color="flame">
-            {staleNote}
-          </Typography>
-        )}
-      </View>
-      {cells.map(({ text, label, ...textProps }) => (
-        <Cell key={label} width={view.columnWidth} {...textProps}>
-          {text}
-        </Cell>
-      ))}
+      </TableLine>
     </Touchable>
   );
 }
@@ -98,16 +123,17 @@ export default function RateTable({ rates, selectedCode, onSelect }) {
 
   return (
     <View>
-      <View style={styles.line}>
-        <Typography variant="caption" color="muted" style={styles.heading}>
-          {view.describeTable(lastCheckedRate, formats)}
-        </Typography>
-        {view.columns.map(({ labelKey }) => (
+      <TableLine
+        cells={view.columns.map(({ labelKey }) => (
           <Cell key={labelKey} width={view.columnWidth} variant="caption" color="muted" aria-hidden>
             {formats.t(labelKey)}
           </Cell>
         ))}
-      </View>
+      >
+        <Typography variant="caption" color="muted" style={styles.fill}>
+          {view.describeTable(lastCheckedRate, formats)}
+        </Typography>
+      </TableLine>
       <View role="radiogroup" aria-label={formats.t(`rates.titles.${kind}`)}>
         {rates.map((rate) => (
           <RateRow
@@ -127,14 +153,13 @@ export default function RateTable({ rates, selectedCode, onSelect }) {
 const useStyles = createStyleHook(({ colors }) => ({
   line: {
     paddingVertical: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
   row: { minHeight: 58 },
-  heading: { flex: 1 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  cells: { justifyContent: 'flex-end' },
+  fill: { flex: 1 },
   name: { flex: 1, marginLeft: 4 },
   title: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

@@ -44,7 +44,7 @@ export default function RateTile({ kind }) {
       title={t(`rates.titles.${kind}`)}
       isLoading={isPending}
       value={rate && formatMoney(getHeadlinePrice(rate), language)}
-      subtitle={!rate && !isPending && t('rates.unavailable')}
+      caption={!rate && !isPending && t('rates.unavailable')}
       onPress={() => navigation.navigate('Rates', { kind })}
     >
       {rate && <TileCaption rate={rate} />}

@@ -114,7 +114,7 @@ const useStyles = createStyleHook(({ colors, gutter }) => ({
   story: {
     flex: 1,
     paddingVertical: 12,
-    flexDirection: 'row-reverse',
+    flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
   },
