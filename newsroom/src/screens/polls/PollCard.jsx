@@ -68,6 +68,7 @@ export default function PollCard({ poll }) {
           </Text>
         )}
         <PollForm
+          id={poll.id}
           defaultValues={{ date, question, options: options.map(({ label }) => label).join('\n') }}
 
           onSaved={editModal.close}
