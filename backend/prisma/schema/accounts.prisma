@@ -40,6 +40,7 @@ model User {
 
   @@index([createdAt, id])
   @@index([role])
+  @@index([status, createdAt, id])
 }
 
 model Session {

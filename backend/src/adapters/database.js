@@ -16,7 +16,8 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, logger) {
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // Prisma sends and reads timestamps without an offset, so the session must be in UTC.
-    options: '-c TimeZone=UTC',
+    // JIT compilation takes far longer than any of these short queries.
+    options: '-c TimeZone=UTC -c jit=off',
   });
   // Without these listeners, a dropped connection would crash the process.
   const logConnectionError = (error) => logger.warn({ error }, 'Database connection lost');

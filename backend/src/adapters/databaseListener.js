@@ -6,6 +6,8 @@ import pg from 'pg';
 const RECONNECT_DELAY_MS = 500;
 // A connection can die without an error, for example behind a firewall, so it is also probed.
 const PROBE_INTERVAL_MS = 5000;
+// Generous, because a false alarm on a busy machine disconnects every WebSocket client.
+const RESPONSE_TIMEOUT_MS = 15_000;
 
 /**
  * Emits each notification under its channel's name, with the payload. Notifications are missed
@@ -87,8 +89,8 @@ export class DatabaseListener extends EventEmitter {
   async #listenUntilFailure(channels) {
     const client = new pg.Client({
       connectionString: this.#databaseUrl,
-      connectionTimeoutMillis: PROBE_INTERVAL_MS,
-      query_timeout: PROBE_INTERVAL_MS,
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
     });
     const failureController = new AbortController();
     const signal = AbortSignal.any([this.#stopController.signal, failureController.signal]);

@@ -1,9 +1,12 @@
 // Members as moderators see them, without their addresses, and their suspension.
+import { Prisma } from '@prisma/client';
 import { recordAudit } from '../audit.js';
 import { ConflictError, NotFoundError } from '../errors.js';
-import { findPage } from '../pagination.js';
+import { buildPage, decodeCursor, PAGE_SIZE } from '../pagination.js';
 import { runInTransaction } from '../transaction.js';
 import { serializeUser } from '../users.js';
+
+const { sql, empty } = Prisma;
 
 function serializeMember(services, user, eventCounts) {
   const { id, displayName, avatarUrl, role, status, createdAt } = serializeUser(services, user);
@@ -28,25 +31,27 @@ export async function serializeMembers(services, users) {
   return users.map((user) => serializeMember(services, user, eventCounts));
 }
 
-function buildSearchFilter(query) {
-  // Prisma passes LIKE's wildcards through unescaped.
-  const contains = query.replace(/[\\%_]/g, '\\$&');
-  return { OR: [{ id: query }, { displayName: { contains, mode: 'insensitive' } }] };
+// The expression of the index "User_displayName_words_idx".
+const NAME_WORDS = sql`array_to_tsvector(array_remove(string_to_array(lower("displayName"), ' '), ''))`;
+
+function buildSearchSource(query) {
+  const toPrefixOperand = (word) => `'${word.replace(/['\\]/g, '$&$&')}':*`;
+  const tsquery = query.split(/\s+/).map(toPrefixOperand).join(' & ');
+  // OFFSET 0 keeps the planner from scanning every user in date order instead of the index.
+  return sql`(SELECT * FROM "User"
+    WHERE id = ${query} OR ${NAME_WORDS} @@ lower(${tsquery})::tsquery OFFSET 0)`;
 }
 
-/** `q` is part of a display name, or a member's id. */
+/** `q` is a member's id, or the beginnings of words in a display name. */
 export async function listMembers(services, { q, status, cursor }) {
-  const page = await findPage(services.db.user, {
-    where: {
-      role: 'member',
-      deletedAt: null,
-      ...(status && { status }),
-      ...(q && buildSearchFilter(q)),
-    },
-    timestampField: 'createdAt',
-    cursor,
-    serialize: (user) => user,
-  });
+  const position = cursor && decodeCursor(cursor);
+  const users = await services.db.$queryRaw`
+    SELECT * FROM ${q ? buildSearchSource(q) : sql`"User"`} account
+    WHERE role = 'member' AND "deletedAt" IS NULL
+      ${status ? sql`AND status = ${status}::"UserStatus"` : empty}
+      ${position ? sql`AND ("createdAt", id) < (${position.timestamp}, ${position.id})` : empty}
+    ORDER BY "createdAt" DESC, id DESC LIMIT ${PAGE_SIZE + 1}`;
+  const page = buildPage(users, 'createdAt', (user) => user);
   return { ...page, items: await serializeMembers(services, page.items) };
 }
 

@@ -20,7 +20,8 @@ export function buildVisibilityFilter(viewer) {
     ? sql`AND NOT ${buildBlockCondition(viewer.id, sql`story."authorId"`)}`
     : empty;
   return sql`story.status = 'published'
-    AND (SELECT "deletedAt" FROM "User" WHERE id = story."authorId") IS NULL
+    AND (story."authorId" IS NULL
+      OR (SELECT "deletedAt" IS NULL FROM "User" WHERE id = story."authorId"))
     ${blockFilter}`;
 }
 
