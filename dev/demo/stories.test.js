@@ -5,6 +5,7 @@ import {
   STORY_IMAGES_INCLUDE,
   updateStoryRecord,
 } from '../../backend/src/lib/stories/storyRecords.js';
+import { getIds } from '../../test/support/records.js';
 import { insertStory } from '../../test/support/stories.js';
 import { useTestServer } from '../../test/support/useTestServer.js';
 import { seedStories } from './stories.js';
@@ -14,7 +15,6 @@ const findRows = ({ db }) =>
   db.story.findMany({ orderBy: { publishedAt: 'desc' }, include: STORY_IMAGES_INCLUDE });
 const findRow = ({ db }, id) =>
   db.story.findUnique({ where: { id }, include: STORY_IMAGES_INCLUDE });
-const getIds = (stories) => stories.map((story) => story.id);
 
 describe('seedStories on an empty database', () => {
   const server = useTestServer();

@@ -1,5 +1,6 @@
+import { getButton, getField } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { expectPendingPost, fillPostForm, getButton, getField } from '../support/browser/posts.js';
+import { expectPendingPost, fillPostForm } from '../support/browser/posts.js';
 
 const VALID_TITLE = 'New footbridge opens in our ward';
 

@@ -1,6 +1,7 @@
 import { getCurrentTitle, openTab } from '../support/browser/app.js';
+import { getButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { blockAuthorFromMenu, getButton } from '../support/browser/posts.js';
+import { blockAuthorFromMenu } from '../support/browser/posts.js';
 import { insertPublishedPost } from '../support/posts.js';
 import { insertStory } from '../support/stories.js';
 

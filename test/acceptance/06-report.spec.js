@@ -1,6 +1,6 @@
 import { getCurrentTitle } from '../support/browser/app.js';
+import { getButton, getOption } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { getButton, getOption } from '../support/browser/posts.js';
 import { insertPublishedPost } from '../support/posts.js';
 
 test('6. Report: a report is confirmed, and the menu then shows a disabled "Reported"', async ({

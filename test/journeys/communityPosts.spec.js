@@ -5,13 +5,12 @@ import {
   goOnline,
   openTab,
 } from '../support/browser/app.js';
+import { getButton, getField } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import {
   blockAuthorFromMenu,
   expectPendingPost,
   fillPostForm,
-  getButton,
-  getField,
   previewAndPublish,
 } from '../support/browser/posts.js';
 import { signInThroughApp } from '../support/browser/signIn.js';

@@ -1,6 +1,6 @@
 import { STANDARD_REASONS } from '@sarsarti/rules/moderation.js';
+import { getButton, getField } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { getButton, getField } from '../support/browser/posts.js';
 import {
   applyDecision,
   insertPendingPost,

@@ -1,9 +1,9 @@
 import { addDays } from '@sarsarti/rules/nepalTime.js';
+import { getButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { TEST_DATE } from '../support/clock.js';
 import { insertStories, insertStory } from '../support/stories.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPackRows = (page) =>
   page.getByRole('list', { name: 'Stories in the pack' }).getByRole('listitem');
 const buildTitles = (...numbers) => numbers.map((number) => `Story ${number}`);

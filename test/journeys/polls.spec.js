@@ -1,8 +1,8 @@
 import { addDays, getDayEnd } from '@sarsarti/rules/nepalTime.js';
 import { goOffline, goOnline, openTab } from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { signOutThroughApp } from '../support/browser/signOut.js';
 import { getChoice, getResult } from '../support/browser/polls.js';
+import { signOutThroughApp } from '../support/browser/signIn.js';
 import { TEST_DATE } from '../support/clock.js';
 import { insertPoll, sendVote } from '../support/polls.js';
 

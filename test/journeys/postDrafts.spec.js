@@ -1,13 +1,12 @@
 import sharp from 'sharp';
 import { MAX_MEMBER_IMAGE_BYTES } from '@sarsarti/rules/images.js';
 import { goOffline } from '../support/browser/app.js';
+import { getButton, getField } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import {
   chooseFile,
   expectPendingPost,
   fillPostForm,
-  getButton,
-  getField,
   openPostForm,
   previewAndPublish,
 } from '../support/browser/posts.js';

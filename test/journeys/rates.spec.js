@@ -1,3 +1,4 @@
+import { getButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { TEST_DATE } from '../support/clock.js';
 import { buildBankBody, publishRates, uploadRates } from '../support/rates.js';
@@ -9,7 +10,6 @@ const CURRENCIES = [
 ];
 const GOLD = { code: 'fine_gold', price: '305200' };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRow = (page, title) => page.getByRole('radio', { name: new RegExp(`^${title},`) });
 
 let editor;

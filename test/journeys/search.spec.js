@@ -1,6 +1,6 @@
 import { goOffline, openTab } from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { signOutThroughApp } from '../support/browser/signOut.js';
+import { signOutThroughApp } from '../support/browser/signIn.js';
 import { insertStories, insertStory } from '../support/stories.js';
 
 const getRecentSearch = (page, name) => page.getByRole('button', { name, exact: true });

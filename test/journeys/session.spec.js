@@ -1,4 +1,5 @@
 import { getReaction, goOffline, goOnline, openTab } from '../support/browser/app.js';
+import { getButton } from '../support/browser/controls.js';
 import { expect, test as baseTest } from '../support/browser/fixtures.js';
 import { openSignInFromProfile, signInThroughApp } from '../support/browser/signIn.js';
 import { insertStory } from '../support/stories.js';
@@ -14,7 +15,6 @@ const test = baseTest.extend({
   },
 });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const readDeviceStorage = (page) => page.evaluate(() => Object.entries(localStorage).join());
 
 async function saveStoryOffline(page) {

@@ -1,8 +1,8 @@
+import { clickButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { POLL_REQUEST } from '../support/polls.js';
 
 const getCard = (page, address) => page.getByRole('article', { name: address });
-const clickButton = (parent, name) => parent.getByRole('button', { name, exact: true }).click();
 
 let admin;
 let editor;

@@ -1,4 +1,5 @@
 import { getCurrentTitle, swipeToNextCard } from '../support/browser/app.js';
+import { clickButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { createImage, insertStory } from '../support/stories.js';
 
@@ -6,7 +7,6 @@ const TITLE = 'Ropeway opens in Gorkha';
 const SUMMARY = 'The ride to the ridge takes nine minutes.';
 
 const getField = (page, label) => page.getByLabel(label, { exact: true });
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function fillStory(page) {
   await getField(page, 'Headline').fill(TITLE);

@@ -1,10 +1,10 @@
+import { clickButton } from '../support/browser/controls.js';
 import { expect, test as baseTest } from '../support/browser/fixtures.js';
 import { buildRss, buildRssItem, startLoopbackServer } from '../support/feeds.js';
 
 const FEED = buildRss(['First', 'Second', 'Third'].map((title) => buildRssItem(title)));
 
 const getHeadline = (page) => page.getByLabel('Headline');
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function pressKeys(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);

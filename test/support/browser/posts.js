@@ -3,16 +3,13 @@ import { expect } from '@playwright/test';
 import { POST_FIELDS } from '../posts.js';
 import { createImage } from '../stories.js';
 import { openTab } from './app.js';
+import { getButton, getField, getOption } from './controls.js';
 
 const TYPE_LABELS = {
   condolence: /^Condolence/,
   congratulations: /^Congratulations/,
   brief_news: /^Brief news/,
 };
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
 
 export async function openPostForm(page, type) {
   await openTab(page, 'Create');

@@ -1,4 +1,4 @@
-// Drives the app's Sign-in screen, in English.
+// Signs in and out through the app, in English.
 import { expect } from '@playwright/test';
 import { openTab } from './app.js';
 
@@ -33,4 +33,11 @@ export async function signInThroughApp(page, server, address, { displayName = 'S
   await page.getByLabel('Your name').fill(displayName);
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByLabel('Your name')).toHaveCount(0);
+}
+
+/** Signs out from any tab. The member must have no unsent changes. */
+export async function signOutThroughApp(page) {
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 }
