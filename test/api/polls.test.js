@@ -170,6 +170,20 @@ describe('polls', () => {
       assert.deepEqual(await readStoredCounts(), [1, 0, 0]);
     });
 
+    it('gives no second vote after signing out on another device', async () => {
+      const address = createUniqueAddress();
+      await sendVote(await server.createUser({ address }), poll, 0).expect(200);
+      const member = await signInOnGuestDevice(address);
+      await member.post('/auth/signout').expect(204);
+      await sendVote(guest, poll, 1).expect(409);
+    });
+
+    it('lets the guest vote after a member who has not voted signs out', async () => {
+      const member = await signInOnGuestDevice();
+      await member.post('/auth/signout').expect(204);
+      await sendVote(guest, poll, 1).expect(200);
+    });
+
     it("hides the member's choice after signing out", async () => {
       await sendVote(guest, poll, 0).expect(200);
       await signInOnGuestDevice();

@@ -4,9 +4,9 @@ import {
   sessionSchema,
   signInRequestSchema,
 } from '@sarsarti/rules/schemas/account.js';
-import { deleteSession } from '../lib/auth/sessions.js';
 import { signIn } from '../lib/auth/signIn.js';
 import { sendSignInCode } from '../lib/auth/signInCodes.js';
+import { signOut } from '../lib/auth/signOut.js';
 
 export const authRoutes = [
   {
@@ -35,6 +35,6 @@ export const authRoutes = [
     path: '/auth/signout',
     summary: 'End the current session',
     permission: 'account',
-    handle: (services, { viewer }) => deleteSession(services, viewer.sessionId),
+    handle: (services, { viewer, deviceId }) => signOut(services, { viewer, deviceId }),
   },
 ];
