@@ -96,6 +96,12 @@ describe('matches', () => {
       assert.deepEqual([statusText, situation, innings.length], ['Rain stops play', null, 1]);
     });
 
+    test('of a result keeps the scorecard', async () => {
+      const { id, scores } = await createScoredMatch(editor, [4]);
+      await patchMatch(id, { scores, status: 'finished', statusText: 'Abandoned' }).expect(200);
+      assert.equal((await getMatch(id)).innings.length, 1);
+    });
+
     test('lasts until the next ball', async () => {
       const { id } = await createScoredMatch(editor, [4]);
       await patchMatch(id, { scores: ['99/9', ''] });

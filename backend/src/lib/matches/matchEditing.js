@@ -27,7 +27,8 @@ function reconcileDerivedFields(row, changes) {
 
   if (isChanged('scores') || isChanged('status')) {
     const statusText = changes.statusText ?? (row.situation ? '' : row.statusText);
-    return { statusText, situation: null, liveSummary: null, innings: [] };
+    const innings = isChanged('scores') ? [] : row.innings;
+    return { statusText, situation: null, liveSummary: null, innings };
   }
   if (isChanged('statusText')) return { situation: null };
   if (isChanged('teams') && row.situation) {
