@@ -3,6 +3,7 @@ import { beforeEach, describe, it } from 'node:test';
 import { fromNepalTime, HOUR_MS } from '@sarsarti/rules/nepalTime.js';
 import { updateStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
 import { TEST_DATE, TEST_START_TIME } from '../support/clock.js';
+import { createFixture } from '../support/matches.js';
 import { publishBreakingNews } from '../support/notifications.js';
 import { insertStories } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -85,6 +86,21 @@ describe('notifications', () => {
         .expect(200);
     }
     assert.deepEqual(await readInbox(), ['Nepal won', 'The match has started']);
+  });
+
+  it('shows a corrected result in the inbox', async () => {
+    const { id } = await createFixture(editor);
+    for (const statusText of ['Nepal won', 'Oman won']) {
+      await editor.patch(`/desk/matches/${id}`, { status: 'finished', statusText }).expect(200);
+    }
+    assert.deepEqual(await readInbox(), ['Oman won']);
+  });
+
+  it('removes a deleted match from the inbox', async () => {
+    const { id } = await createFixture(editor);
+    await editor.patch(`/desk/matches/${id}`, { status: 'live' }).expect(200);
+    await editor.delete(`/desk/matches/${id}`).expect(204);
+    assert.deepEqual(await readInbox(), []);
   });
 
   it("pushes to the topic's subscribers, in their language", async () => {

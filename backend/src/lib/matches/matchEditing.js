@@ -2,6 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatSituation } from '@sarsarti/rules/cricket/statusText.js';
 import { publishLiveMessage } from '../liveMessages.js';
+import { deleteMatchAnnouncements } from '../notifications/announcements.js';
 import { runExclusively } from '../transaction.js';
 import { recordMatchAudit, runWithMatchLock, saveMatch, serializeMatch } from './matchRecords.js';
 
@@ -52,6 +53,7 @@ export function deleteMatch(services, { actor, id }) {
   return runWithMatchLock(services, id, async (transaction, row) => {
     const match = { ...serializeMatch(row), version: row.version + 1, isDeleted: true };
     await transaction.db.match.delete({ where: { id } });
+    await deleteMatchAnnouncements(transaction, id);
     await publishLiveMessage(transaction, 'matches', match);
     await recordMatchAudit(transaction, { actor, verb: 'delete', match });
   });

@@ -2,7 +2,7 @@
 import { Prisma } from '@prisma/client';
 import { NotFoundError } from '../errors.js';
 import { publishLiveMessage } from '../liveMessages.js';
-import { announceMatchStatus } from '../notifications/announcements.js';
+import { announceMatchStatus, updateMatchAnnouncement } from '../notifications/announcements.js';
 import { runInTransaction } from '../transaction.js';
 import { recordAudit } from '../audit.js';
 
@@ -50,6 +50,7 @@ export async function saveMatch(transaction, previousRow, changes) {
   if (row.status !== previousRow.status && row.source === 'newsroom') {
     await announceMatchStatus(transaction, match);
   }
+  if (row.status === 'finished') await updateMatchAnnouncement(transaction, match);
   return match;
 }
 

@@ -56,13 +56,27 @@ function buildMatchText({ teams, status, statusText, situation }, language) {
   };
 }
 
-/** Announces that `match` has started or finished. */
-export async function announceMatchStatus(services, match) {
-  if (match.status === 'upcoming') return;
-  await publishNotification(services, {
+function buildMatchNotification(match) {
+  return {
     eventKey: `match:${match.id}:${match.status}`,
     topic: 'matches',
     targetId: match.id,
     text: { en: buildMatchText(match, 'en'), ne: buildMatchText(match, 'ne') },
-  });
+  };
+}
+
+/** Announces that `match` has started or finished. */
+export async function announceMatchStatus(services, match) {
+  if (match.status === 'upcoming') return;
+  await publishNotification(services, buildMatchNotification(match));
+}
+
+/** Brings the inbox's entry up to date with `match`, without notifying readers again. */
+export async function updateMatchAnnouncement({ db }, match) {
+  const { eventKey, text } = buildMatchNotification(match);
+  await db.notification.updateMany({ where: { eventKey }, data: { text } });
+}
+
+export async function deleteMatchAnnouncements({ db }, matchId) {
+  await db.notification.deleteMany({ where: { topic: 'matches', targetId: matchId } });
 }
