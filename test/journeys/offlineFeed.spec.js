@@ -8,6 +8,7 @@ import {
   goOnline,
 } from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { publishBreakingNews } from '../support/notifications.js';
 import { insertEditorialImage, insertStories, insertStory } from '../support/stories.js';
 
 const OFFLINE_BANNER = 'Offline — showing saved content';
@@ -81,4 +82,16 @@ test('a withdrawn story is erased from the device', async ({ server, openApp }) 
   await updateStoryRecord(server.services, id, { status: 'withdrawn' });
   await page.reload();
   await expect.poll(() => readStorage(page)).not.toContain('Published in error');
+});
+
+test('withdrawn breaking news is erased from the saved inbox', async ({ server, openApp }) => {
+  const editor = await server.createUser({ role: 'editor' });
+  const { id } = await publishBreakingNews(editor, { title: 'Published in error' });
+  const page = await openApp({ path: '/notifications' });
+  const readSavedInbox = () =>
+    page.evaluate(() => localStorage.getItem('query-["notifications"]') ?? '');
+  await expect.poll(readSavedInbox).toContain('Published in error');
+  await updateStoryRecord(server.services, id, { status: 'withdrawn' });
+  await page.goto(new URL('/', page.url()).href);
+  await expect.poll(readSavedInbox).not.toContain('Published in error');
 });

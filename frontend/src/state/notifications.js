@@ -13,6 +13,12 @@ import { queryClient } from './queryClient.js';
 import { getMember, useCredentials } from './session.js';
 
 const INBOX_KEY = ['notifications'];
+const INBOX_QUERY = {
+  queryKey: INBOX_KEY,
+  queryFn: fetchNotifications,
+  staleTime: 0,
+  meta: { persist: true },
+};
 
 export const useNotificationSettings = createPersistedStore(
   'notifications',
@@ -93,12 +99,14 @@ export function setTopicEnabled(topic, isEnabled) {
 export function useInbox() {
   const topics = useNotificationSettings((settings) => settings.topics);
   return useQuery({
-    queryKey: INBOX_KEY,
-    queryFn: fetchNotifications,
+    ...INBOX_QUERY,
     select: ({ items }) => items.filter((notification) => topics.includes(notification.topic)),
-    staleTime: 0,
-    meta: { persist: true },
   });
+}
+
+/** The saved inbox contains headlines, which must leave the device when a story is withdrawn. */
+async function refreshSavedInbox() {
+  if (queryClient.getQueryData(INBOX_KEY)) await queryClient.prefetchQuery(INBOX_QUERY);
 }
 
 export const notificationsSubject = {
@@ -111,5 +119,5 @@ export const notificationsSubject = {
     usePreferences.subscribe(registerDevice);
     useCredentials.subscribe(registerDevice);
   },
-  sync: registerDevice,
+  sync: () => Promise.all([registerDevice(), refreshSavedInbox()]),
 };
