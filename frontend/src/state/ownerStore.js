@@ -2,19 +2,11 @@
 // record is visible. A member whose token was rejected finds theirs again at the next sign-in.
 import { z } from 'zod';
 import { createPersistedStore } from './persistedStore.js';
-import { getMember, isSessionExpired, useCredentials, useMember } from './session.js';
+import { getMember, useMember } from './session.js';
 
 const GUEST_ID = 'guest';
 
 export const getOwnerId = () => getMember()?.id ?? GUEST_ID;
-
-// The member whose record a sign-out removes. It is tracked here because clearMemberData runs
-// after the session is gone, and is null after a rejected token, whose record must survive.
-let signedInMemberId = null;
-useCredentials.subscribe(() => {
-  if (getMember()) signedInMemberId = getMember().id;
-  else if (isSessionExpired()) signedInMemberId = null;
-});
 
 export function omitKeys(object, keys) {
   return Object.fromEntries(Object.entries(object).filter(([key]) => !keys.includes(key)));
@@ -53,7 +45,7 @@ export function createOwnerStore(name, recordSchema) {
   /** Removes the member's record. Of other owners, only the unsent changes remain. */
   function clearMemberData() {
     const unsentEntries = Object.entries(useStore.getState().records)
-      .filter(([ownerId, record]) => ownerId !== signedInMemberId && hasPendingChanges(record))
+      .filter(([ownerId, record]) => ownerId !== getMember()?.id && hasPendingChanges(record))
       .map(([ownerId, { pending }]) => [ownerId, { ...emptyRecord, pending }]);
     useStore.setState({ records: Object.fromEntries(unsentEntries) });
   }
