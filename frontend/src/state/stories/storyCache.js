@@ -8,6 +8,7 @@ import { computeStoryChecksum } from '@sarsarti/rules/storyChecksum.js';
 import { fetchStoriesByIds, fetchStoryStatuses } from '../../services/api/stories.js';
 import { useBlockedAuthorIds } from '../blocks.js';
 import { queryClient } from '../queryClient.js';
+import { getMember } from '../session.js';
 
 // Lets lists re-render when a story becomes unavailable, without observing every story.
 const useUnavailableIds = create(() => ({}));
@@ -30,14 +31,28 @@ function setUnlessNewer(id, story, requestedAtMs) {
   if (!isCacheNewer) setCachedStory(id, story);
 }
 
+/** Returns the function that caches each story in the response to a request that starts now. */
+function createStoryWriter() {
+  const requestedAtMs = Date.now();
+  const memberId = getMember()?.id;
+  return function writeStory(story) {
+    if (getMember()?.id === memberId) {
+      setUnlessNewer(story.id, story, requestedAtMs);
+    } else if (getCachedStory(story.id) === undefined) {
+      // After a sign-in or sign-out, `myReaction` is that of the previous reader.
+      setCachedStory(story.id, { ...story, myReaction: null });
+    }
+  };
+}
+
 /**
  * Awaits a request whose response has stories under `items`, caches them, and returns the
  * response with `storyIds` in their place.
  */
 export async function cacheStoryList(pendingRequest) {
-  const requestedAtMs = Date.now();
+  const writeStory = createStoryWriter();
   const { items, ...otherFields } = await pendingRequest;
-  for (const story of items) setUnlessNewer(story.id, story, requestedAtMs);
+  for (const story of items) writeStory(story);
   return { ...otherFields, storyIds: items.map((story) => story.id) };
 }
 
@@ -48,7 +63,7 @@ function markOmittedAsUnavailable(requestedIds, returnedIds) {
 /** Updates the reactions of cached stories, and returns the ids of those whose content changed. */
 async function revalidateStories(ids) {
   if (ids.length === 0) return [];
-  const requestedAtMs = Date.now();
+  const writeStory = createStoryWriter();
   const { items } = await fetchStoryStatuses(ids);
   markOmittedAsUnavailable(
     ids,
@@ -59,7 +74,7 @@ async function revalidateStories(ids) {
   for (const { id, checksum, ...reaction } of items) {
     const story = getCachedStory(id);
     if (!story || computeStoryChecksum(story) !== checksum) changedIds.push(id);
-    else setUnlessNewer(id, { ...story, ...reaction }, requestedAtMs);
+    else writeStory({ ...story, ...reaction });
   }
   return changedIds;
 }
