@@ -130,6 +130,21 @@ describe('rates', () => {
     assert.deepEqual([effectiveAt, checkedAt], ['2026-11-30T18:15:00.000Z', TEST_START_TIME]);
   });
 
+  test('"no change" for tomorrow does not bring back a price that was since corrected', async () => {
+    await publish([GOLD]);
+    await confirmKind('metal', TOMORROW).expect(204);
+    await publish([{ ...GOLD, price: '308000' }]);
+    server.clock.advance(DAY_MS);
+    assert.equal((await getRate('metal', 'fine_gold')).price, '308000.00');
+  });
+
+  test('"no change" for tomorrow stands while the price is the same', async () => {
+    await publish([GOLD]);
+    await confirmKind('metal', TOMORROW).expect(204);
+    await publish([GOLD]);
+    assert.deepEqual(await listConfirmedKinds(TOMORROW), ['metal']);
+  });
+
   test('"no change" needs an earlier price', async () => {
     await confirmKind('fuel').expect(409);
   });

@@ -53,3 +53,13 @@ export async function saveRates({ db }, rates) {
       buy = excluded.buy, sell = excluded.sell, price = excluded.price, origin = excluded.origin,
       "effectiveAt" = excluded."effectiveAt", "checkedAt" = excluded."checkedAt"`;
 }
+
+/** Deletes each "no change" rate dated after `date` that differs from the rate before it. */
+export async function deleteOutdatedCarryOvers({ db }, { codes, date }) {
+  await db.$executeRaw`
+    DELETE FROM "Rate" later
+    WHERE code = ANY(${codes}::text[]) AND date > ${date}::date AND origin = 'carried_over'
+      AND ARRAY[buy, sell, price] <> (
+        SELECT ARRAY[buy, sell, price] FROM "Rate"
+        WHERE code = later.code AND date < later.date ORDER BY date DESC LIMIT 1)`;
+}

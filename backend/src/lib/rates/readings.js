@@ -4,7 +4,7 @@ import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { getFingerprint, getRateKey, planEditorReadings, planSourceReadings } from './planning.js';
-import { findRatesSince, saveRates } from './rateRecords.js';
+import { deleteOutdatedCarryOvers, findRatesSince, saveRates } from './rateRecords.js';
 
 export const TOO_FAR_AHEAD_MESSAGE = 'A rate can be dated tomorrow at the latest.';
 
@@ -64,6 +64,8 @@ export async function applyPlan(services, steps) {
   const rates = steps.map((step) => step.rate).filter(Boolean);
   const lastRateByKey = new Map(rates.map((rate) => [getRateKey(rate), rate]));
   await saveRates(services, [...lastRateByKey.values()]);
+  const codes = rates.map((rate) => rate.code);
+  await deleteOutdatedCarryOvers(services, { codes, date: getToday(services.clock) });
 
   const heldRows = steps.filter((step) => step.outcome === 'held').map(toHeldReadingRow);
   await services.db.heldReading.createMany({ data: heldRows, skipDuplicates: true });
