@@ -41,6 +41,7 @@ export default function TitleBar({ title, onBack, isModal, actions }) {
 const useStyles = createStyleHook(({ gutter }) => ({
   bar: {
     minHeight: 60,
+    paddingVertical: 8,
     paddingHorizontal: gutter,
     flexDirection: 'row',
     alignItems: 'center',
