@@ -56,13 +56,14 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
     if (drag.hasMoved) setDragOffset(isPastEdge ? 0 : offset);
   });
 
-  const handlePointerUp = useEffectEvent((event) => {
+  const handlePointerEnd = useEffectEvent((event) => {
     const drag = dragRef.current;
     if (drag.startY === null) return;
     const offset = event.clientY - drag.startY;
     drag.startY = null;
     setDragOffset(0);
-    if (Math.abs(offset) > PAGE_TURN_DISTANCE) setPage(index - Math.sign(offset));
+    const isPageTurn = event.type === 'pointerup' && Math.abs(offset) > PAGE_TURN_DISTANCE;
+    if (isPageTurn) setPage(index - Math.sign(offset));
   });
 
   useEffect(() => {
@@ -70,7 +71,8 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
     const options = { signal: controller.signal };
     window.addEventListener('keydown', (event) => handleKeyDown(event), options);
     window.addEventListener('pointermove', (event) => handlePointerMove(event), options);
-    window.addEventListener('pointerup', (event) => handlePointerUp(event), options);
+    window.addEventListener('pointerup', (event) => handlePointerEnd(event), options);
+    window.addEventListener('pointercancel', (event) => handlePointerEnd(event), options);
     return () => controller.abort();
   }, []);
 
