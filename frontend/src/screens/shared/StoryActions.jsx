@@ -1,11 +1,12 @@
 // The action bar of a story, connected to the reader's reaction and reading list.
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import StoryActionBar from '../../components/story/StoryActionBar.jsx';
 import { toggleSaved, useIsSaved } from '../../state/bookmarks.js';
 import { useIsOffline } from '../../state/connectivity.js';
 import { useReaction } from '../../state/reactions.js';
 
-export default function StoryActions({ story }) {
+export default memo(function StoryActions({ story }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const isSaved = useIsSaved(story.id);
@@ -22,4 +23,4 @@ export default function StoryActions({ story }) {
       onShare={() => navigation.navigate('Share', { id: story.id })}
     />
   );
-}
+});
