@@ -17,6 +17,12 @@ const countCachedImages = (page) =>
   page.evaluate(async () => (await (await caches.open('offline-images')).keys()).length);
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
+function recordRequestUrls(page) {
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+  return urls;
+}
+
 test('50 cards and their images open after an offline relaunch', async ({ server, openApp }) => {
   await insertStories(server, 50, { mediaIds: [await insertEditorialImage(server)] });
   const page = await openApp();
@@ -94,4 +100,40 @@ test('withdrawn breaking news is erased from the saved inbox', async ({ server, 
   await updateStoryRecord(server.services, id, { status: 'withdrawn' });
   await page.goto(new URL('/', page.url()).href);
   await expect.poll(readSavedInbox).not.toContain('Published in error');
+});
+
+test.describe('a kept story beyond the first page', () => {
+  async function keepOldStory({ server, openApp }) {
+    const { id } = await insertStory(server, { title: 'Kept story' });
+    const page = await openApp();
+    await expect.poll(() => readStorage(page)).toContain('Kept story');
+    await insertStories(server, 25);
+    return { id, page };
+  }
+
+  test('is downloaded again after an edit', async ({ server, openApp }) => {
+    const { id, page } = await keepOldStory({ server, openApp });
+    await updateStoryRecord(server.services, id, { title: 'Edited story' });
+    await page.reload();
+    await expect.poll(() => readStorage(page)).toContain('Edited story');
+  });
+
+  test('gets new reaction counts without its text', async ({ server, openApp }) => {
+    const { id, page } = await keepOldStory({ server, openApp });
+    await (await server.createUser()).put(`/stories/${id}/reaction`, { type: 'love' });
+    const requestUrls = recordRequestUrls(page);
+    await page.reload();
+    await expect.poll(() => readStorage(page)).toContain(String.raw`\"love\":1`);
+    expect(requestUrls.filter((url) => url.includes('/stories?'))).toEqual([]);
+  });
+});
+
+test("a card's image and its offline copy are one download", async ({ server, openApp }) => {
+  const page = await openApp();
+  await expect(page.getByText('No stories here yet')).toBeVisible();
+  await insertStory(server, { mediaIds: [await insertEditorialImage(server)] });
+  const requestUrls = recordRequestUrls(page);
+  await page.reload();
+  await expect(getCurrentPage(page).locator('img[src^="blob:"]')).toBeAttached();
+  expect(requestUrls.filter((url) => url.includes('/media/'))).toHaveLength(1);
 });
