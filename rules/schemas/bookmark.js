@@ -5,7 +5,7 @@ import { createListSchema, idSchema, timestampSchema } from './common.js';
 export const MAX_BOOKMARK_COUNT = 500;
 export const MAX_BOOKMARK_CHANGES = 500;
 
-export const bookmarkSchema = z.object({ storyId: z.string(), savedAt: z.iso.datetime() });
+const bookmarkSchema = z.object({ storyId: z.string(), savedAt: z.iso.datetime() });
 
 export const bookmarkChangeSchema = z.object({
   storyId: idSchema,

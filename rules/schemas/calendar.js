@@ -31,7 +31,7 @@ function createBsTextSchema(pattern, example) {
 const bsMonthSchema = createBsTextSchema(/^\d{4}-(0?[1-9]|1[0-2])$/, '2083-09');
 const bsDateSchema = createBsTextSchema(/^\d{4}-\d\d-\d\d$/, '2083-09-23');
 
-export const holidayScopeSchema = z.enum(HOLIDAY_SCOPES);
+const holidayScopeSchema = z.enum(HOLIDAY_SCOPES);
 export const eventNameSchema = allowBlank(createTextSchema({ max: 120 }));
 
 /** The fields of the date converter. `convertDateParts` checks that the date exists. */

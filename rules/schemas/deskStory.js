@@ -14,7 +14,7 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_SUMMARY_LENGTH = 700;
 export const MAX_SOURCE_NAME_LENGTH = 80;
 export const MAX_STORY_IMAGES = 10;
-export const STORY_STATUSES = ['draft', 'scheduled', 'published', 'withdrawn'];
+const STORY_STATUSES = ['draft', 'scheduled', 'published', 'withdrawn'];
 
 // Changing one of these after publication marks the story as corrected.
 export const CORRECTABLE_FIELDS = ['title', 'summary', 'body', 'correctionNote'];

@@ -10,7 +10,7 @@ import {
 import { withMessages } from './messages.js';
 import { POST_TYPES, STORY_CATEGORIES } from './story.js';
 
-export const POST_STATUSES = ['pending', 'published', 'rejected', 'removed'];
+const POST_STATUSES = ['pending', 'published', 'rejected', 'removed'];
 export const OCCASIONS = ['achievement', 'wedding', 'milestone', 'other'];
 
 export const POST_TEXT_LIMITS = {

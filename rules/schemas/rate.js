@@ -92,7 +92,7 @@ export const rateImportQuerySchema = z.object({
 
 export const heldReadingDecisionSchema = z.object({ decision: z.enum(['accept', 'dismiss']) });
 
-export const rateSchema = pricesSchema.extend({
+const rateSchema = pricesSchema.extend({
   kind: rateKindSchema,
   code: z.string(),
   label: z.string(),

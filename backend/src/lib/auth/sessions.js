@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js';
 const MEMBER_SESSION_DAYS = 180;
 const STAFF_SESSION_DAYS = 14;
 
-export class InvalidTokenError extends ApiError {
+class InvalidTokenError extends ApiError {
   constructor() {
     super(401, 'invalid_token', 'The session has ended. Sign in again.');
   }
