@@ -31,9 +31,6 @@ describe('a database outage', () => {
     return response;
   }
 
-  const createEditor = async () =>
-    cluster.routeClient(await server.createUser({ role: 'editor' }), 0);
-
   it('answers reads and writes with a 503 and a plain message', async () => {
     const member = cluster.routeClient(await server.createUser(), 0);
     const guest = cluster.routeClient(server.createGuest(), 1);
@@ -53,14 +50,17 @@ describe('a database outage', () => {
   });
 
   it('rolls back an interrupted transaction and answers it with a 503', async () => {
-    const { status, body } = await interruptPublication(await createEditor(), 'Interrupted story');
+    const { status, body } = await interruptPublication(
+      await cluster.createEditor(),
+      'Interrupted story',
+    );
 
     assert.deepEqual([status, body], [503, OUTAGE_BODY]);
     assert.equal(await server.db.story.count({ where: { title: 'Interrupted story' } }), 0);
   });
 
   it('leaks no pooled connection', async () => {
-    const editor = await createEditor();
+    const editor = await cluster.createEditor();
     for (let count = 0; count < CLUSTER_POOL_SIZE; count += 1) {
       await interruptPublication(editor, 'Interrupted story');
     }

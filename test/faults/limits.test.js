@@ -24,8 +24,6 @@ const NESTED_FILES = {
 describe('requests past a limit', () => {
   const { server, cluster } = useCluster();
   const createGuest = () => cluster.routeClient(server.createGuest(), 0);
-  const createEditor = async () =>
-    cluster.routeClient(await server.createUser({ role: 'editor' }), 0);
 
   afterEach(() => createGuest().get('/health').expect(200));
 
@@ -78,14 +76,14 @@ describe('requests past a limit', () => {
 
   for (const { path, getMaxFileBytes } of routes.filter((route) => route.getMaxFileBytes)) {
     it(`refuses an oversized file at ${path}`, async () => {
-      const editor = await createEditor();
+      const editor = await cluster.createEditor();
       const file = Buffer.alloc(getMaxFileBytes(editor.user) + 1);
       await editor.upload(path, file).expect(413, /The file exceeds \d+ MB/);
     });
 
     for (const [description, content] of Object.entries(NESTED_FILES)) {
       it(`handles 20,000 nested ${description} at ${path}`, async () => {
-        const { status } = await (await createEditor()).upload(path, content);
+        const { status } = await (await cluster.createEditor()).upload(path, content);
         assert.ok(status < 500, `status ${status}`);
       });
     }

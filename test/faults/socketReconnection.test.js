@@ -8,7 +8,7 @@ import { waitUntil } from '../support/waitUntil.js';
 const SOCKET_COUNT = 60;
 
 describe('all sockets reconnecting at once', () => {
-  const { server, cluster } = useCluster();
+  const { cluster } = useCluster();
 
   // One probe waits for the processes, because the database proxy shares this event loop and a
   // crowd of retrying clients would starve it.
@@ -26,7 +26,7 @@ describe('all sockets reconnecting at once', () => {
   }
 
   async function assertScoresArriveOnce(clients) {
-    const editor = cluster.routeClient(await server.createUser({ role: 'editor' }), 1);
+    const editor = await cluster.createEditor(1);
     const { id } = await createFixture(editor);
     const scores = ['4/0 (0.1)', '10/0 (0.2)'];
     for (const score of scores) {

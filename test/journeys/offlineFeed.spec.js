@@ -1,6 +1,7 @@
 import { updateStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
 import {
   advanceCards,
+  countCachedImages,
   getCurrentPage,
   getCurrentTitle,
   getReaction,
@@ -13,8 +14,6 @@ import { insertEditorialImage, insertStories, insertStory } from '../support/sto
 
 const OFFLINE_BANNER = 'Offline — showing saved content';
 
-const countCachedImages = (page) =>
-  page.evaluate(async () => (await (await caches.open('offline-images')).keys()).length);
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 function recordRequestUrls(page) {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { MAX_BOOKMARK_COUNT } from '@sarsarti/rules/schemas/bookmark.js';
-import { goOffline, goOnline, openTab } from '../support/browser/app.js';
+import { countCachedImages, goOffline, goOnline, openTab } from '../support/browser/app.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { blockAuthorFromMenu } from '../support/browser/posts.js';
 import {
@@ -104,8 +104,7 @@ test('the list opens offline, with pictures, after a relaunch', async ({ server,
   const member = await createMemberWithBookmarks(server, [story]);
   const page = await openApp({ member, path: '/saved', preferences: { storyLanguage: 'ne' } });
   const picture = getSavedRows(page).locator('img[src^="blob:"]');
-  const countCachedImages = async () => (await (await caches.open('offline-images')).keys()).length;
-  await expect.poll(() => page.evaluate(countCachedImages)).toBe(1);
+  await expect.poll(() => countCachedImages(page)).toBe(1);
 
   await goOffline(page);
   await page.reload();

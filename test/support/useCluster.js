@@ -44,6 +44,9 @@ export function useCluster({ runsJobs = false } = {}) {
   cluster.routeClient = (client, index) =>
     createApiClient(cluster.processes[index % 2].url, client);
 
+  cluster.createEditor = async (processIndex = 0) =>
+    cluster.routeClient(await server.createUser({ role: 'editor' }), processIndex);
+
   before(async () => {
     Object.assign(server, await startTestServer());
     const { hostname: host, port } = new URL(server.mailbox.smtpUrl);

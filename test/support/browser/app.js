@@ -42,3 +42,6 @@ export const goOnline = (page) => page.context().setOffline(false);
 export async function advanceCards(page, count) {
   for (let step = 0; step < count; step += 1) await page.keyboard.press('ArrowDown');
 }
+
+export const countCachedImages = (page) =>
+  page.evaluate(async () => (await (await caches.open('offline-images')).keys()).length);

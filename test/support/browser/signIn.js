@@ -21,16 +21,16 @@ export async function requestCodeThroughApp(page, address) {
 
 /**
  * Completes the Sign-in screen, which must be open, with the code from the server's mailbox. A new
- * member is given `displayName`.
+ * member also enters a name.
  */
-export async function signInThroughApp(page, server, address, { displayName = 'Sita Rai' } = {}) {
+export async function signInThroughApp(page, server, address) {
   const existingUser = await server.db.user.findUnique({ where: { address } });
   await requestCodeThroughApp(page, address);
   await getCodeField(page).fill(server.mailbox.getLatestCode(address));
   await expect(getCodeField(page)).toHaveCount(0);
   if (existingUser?.displayName) return;
 
-  await page.getByLabel('Your name').fill(displayName);
+  await page.getByLabel('Your name').fill('Sita Rai');
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByLabel('Your name')).toHaveCount(0);
 }
