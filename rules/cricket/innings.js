@@ -87,7 +87,7 @@ function admitBatter(setup, innings, name) {
 
 function dismissBatter(innings, name, dismissal) {
   findBatter(innings, name).dismissal = dismissal;
-  innings.crease = innings.crease.map((occupant) => (occupant === name ? null : occupant));
+  innings.crease = innings.crease.map((batterName) => (batterName === name ? null : batterName));
 }
 
 function recordFallOfWicket(innings, batter) {

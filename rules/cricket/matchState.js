@@ -101,7 +101,7 @@ function applyPenalty(state, { teamIndex, runs }) {
   if (chase && chase !== innings) chase.target += runs;
 }
 
-function applyRevision(state, { overs, balls, target }) {
+function reviseOversAndTarget(state, { overs, balls, target }) {
   const innings = openInnings(state);
   const bowledCount = countBalls(innings);
   innings.ballLimit = overs * BALLS_PER_OVER + balls;
@@ -133,7 +133,7 @@ const EVENT_HANDLERS = {
   retirement: (state, event) =>
     applyRetirement(state.setup, getRetirementInnings(state, event), event),
   penalty: applyPenalty,
-  revision: applyRevision,
+  revision: reviseOversAndTarget,
   miscount: applyMiscount,
   innings_end(state) {
     openInnings(state).isClosed = true;

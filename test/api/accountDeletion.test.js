@@ -74,13 +74,13 @@ describe('the eraseAccount job', () => {
   async function insertActivity(member) {
     const { db, clock } = server;
     const userId = member.user.id;
-    const neighbour = await server.createUser();
-    const { id: postId, storyId } = await insertPublishedPost(server, neighbour);
+    const otherMember = await server.createUser();
+    const { id: postId, storyId } = await insertPublishedPost(server, otherMember);
     const ownPost = await insertPublishedPost(server, member, {
       fields: { title: 'Maya Tamang opens a bakery' },
     });
     await insertPendingPost(server, member);
-    await neighbour.put(`/stories/${ownPost.storyId}/reaction`, { type: 'like' }).expect(200);
+    await otherMember.put(`/stories/${ownPost.storyId}/reaction`, { type: 'like' }).expect(200);
     await member.put(`/stories/${storyId}/reaction`, { type: 'love' }).expect(200);
     await member
       .patch('/bookmarks', { changes: [{ storyId, savedAt: clock.now(), changedAt: clock.now() }] })
@@ -89,7 +89,7 @@ describe('the eraseAccount job', () => {
       .post('/reports', { postId, reason: 'other', note: 'From Maya Tamang' })
       .expect(201);
     await db.block.create({
-      data: { blockerId: userId, blockedId: neighbour.user.id, createdAt: clock.now() },
+      data: { blockerId: userId, blockedId: otherMember.user.id, createdAt: clock.now() },
     });
     await db.packCompletion.create({ data: { userId, date: clock.now() } });
     await assignRole(server.services, { address: member.user.address, role: 'moderator' });

@@ -81,8 +81,8 @@ describe('the story desk', () => {
 
     it('creates one story for concurrent requests with one Idempotency-Key', async () => {
       const key = randomUUID();
-      const send = () => postStory().set('Idempotency-Key', key).expect(201);
-      const responses = await Promise.all([send(), send(), send()]);
+      const postWithKey = () => postStory().set('Idempotency-Key', key).expect(201);
+      const responses = await Promise.all([postWithKey(), postWithKey(), postWithKey()]);
       assert.equal(new Set(responses.map(({ body }) => body.id)).size, 1);
       assert.deepEqual(await listAuditActions(responses[0].body), ['story.publish']);
     });
@@ -98,8 +98,8 @@ describe('the story desk', () => {
   describe('updating', () => {
     it('reorders the gallery', async () => {
       const image = await createImage().jpeg().toBuffer();
-      const upload = async () => (await editor.upload('/media', image)).body.imageUrl;
-      const [first, second] = [await upload(), await upload()];
+      const uploadImage = async () => (await editor.upload('/media', image)).body.imageUrl;
+      const [first, second] = [await uploadImage(), await uploadImage()];
       const story = await createStory({ imageUrls: [first, second] });
       await putStory(story, { imageUrls: [second, first] }).expect(200);
       assert.deepEqual((await readStory(story)).body.imageUrls, [second, first]);

@@ -25,8 +25,8 @@ describe('the fetcher', () => {
     unlistedServer.stop();
   });
 
-  function fetchFromHandler(respond, options) {
-    allowedServer.app.get('/', (request, response) => respond(response));
+  function fetchFromHandler(sendResponse, options) {
+    allowedServer.app.get('/', (request, response) => sendResponse(response));
     return fetcher.fetchUrl(allowedServer.origin, options);
   }
 
@@ -83,15 +83,15 @@ describe('the fetcher', () => {
 
   it('limits the size of a response after decompression', () => {
     const body = gzipSync(Buffer.alloc(MEGABYTE + 1));
-    const respond = (response) => response.set('Content-Encoding', 'gzip').send(body);
-    return assert.rejects(fetchFromHandler(respond, { maxBytes: MEGABYTE }), /exceeds 1 MB/);
+    const sendResponse = (response) => response.set('Content-Encoding', 'gzip').send(body);
+    return assert.rejects(fetchFromHandler(sendResponse, { maxBytes: MEGABYTE }), /exceeds 1 MB/);
   });
 
   it('limits the total time of a response that never stops arriving', () => {
-    function respond(response) {
+    function sendResponse(response) {
       const timer = setInterval(() => response.write('.'), 10);
       response.on('close', () => clearInterval(timer));
     }
-    return assert.rejects(fetchFromHandler(respond, { timeoutMs: 200 }), /timed out/);
+    return assert.rejects(fetchFromHandler(sendResponse, { timeoutMs: 200 }), /timed out/);
   });
 });

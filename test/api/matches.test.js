@@ -20,14 +20,14 @@ describe('matches', () => {
     test('has live matches, then fixtures by time, then results', async () => {
       const finished = await createFixture(editor, { startsAt: '2027-01-06T00:00:00Z' });
       const later = await createFixture(editor, { startsAt: '2027-02-02T00:00:00Z' });
-      const sooner = await createFixture(editor, { startsAt: '2027-02-01T00:00:00Z' });
+      const earlier = await createFixture(editor, { startsAt: '2027-02-01T00:00:00Z' });
       const live = await createScoredMatch(editor, [1]);
       await patchMatch(finished.id, { status: 'finished' });
 
       const { body } = await server.createGuest().get('/matches').expect(200);
       assert.deepEqual(
         body.items.map(({ id }) => id),
-        [live.id, sooner.id, later.id, finished.id],
+        [live.id, earlier.id, later.id, finished.id],
       );
     });
 

@@ -71,10 +71,10 @@ describe('the daily pack', () => {
   });
 
   test('is topped up to five after a withdrawal', async () => {
-    const [spareId, ...storyIds] = await insertStoryIds(6);
+    const [replacementId, ...storyIds] = await insertStoryIds(6);
     await publishPack(storyIds).expect(200);
     await withdrawStory(storyIds[0]);
-    assert.deepEqual(await fetchPackIds(), [...storyIds.slice(1), spareId]);
+    assert.deepEqual(await fetchPackIds(), [...storyIds.slice(1), replacementId]);
   });
 
   test("an editor's pack replaces the automatic one, in the editor's order", async () => {

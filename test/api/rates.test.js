@@ -14,7 +14,7 @@ const PETROL = { code: 'petrol', price: '200' };
 
 describe('rates', () => {
   const server = useRateServer();
-  const publish = (rates, options) => publishRates(server.editor, rates, options);
+  const publishAsEditor = (rates, options) => publishRates(server.editor, rates, options);
   const getRate = (kind, code) => fetchRate(server.createGuest(), kind, code);
   const confirmKind = (kind, options) =>
     server.editor.post('/desk/rates/confirmation', { kind, ...options });
@@ -40,7 +40,7 @@ describe('rates', () => {
   });
 
   test('a guest reads a published currency', async () => {
-    await publish([{ code: 'INR', buy: 160, sell: 'रु. १६०.१५' }]);
+    await publishAsEditor([{ code: 'INR', buy: 160, sell: 'रु. १६०.१५' }]);
     assert.deepEqual(await getRate('forex', 'INR'), {
       kind: 'forex',
       code: 'INR',
@@ -58,33 +58,33 @@ describe('rates', () => {
   });
 
   test('publishing is audited', async () => {
-    await publish([GOLD]);
+    await publishAsEditor([GOLD]);
     const where = { actorId: server.editor.user.id };
     const { action, label } = await server.db.auditEntry.findFirst({ where });
     assert.deepEqual([action, label], ['rates.publish', 'metal, 2027-01-07']);
   });
 
   test('the change is against the previous published day', async () => {
-    await publish([{ ...GOLD, price: '305200' }], { date: '2027-01-03' });
-    await publish([{ ...GOLD, price: '306000' }]);
-    await publish([GOLD]);
+    await publishAsEditor([{ ...GOLD, price: '305200' }], { date: '2027-01-03' });
+    await publishAsEditor([{ ...GOLD, price: '306000' }]);
+    await publishAsEditor([GOLD]);
     assert.equal((await getRate('metal', 'fine_gold')).change, '1600.00');
   });
 
   test('tejabi gold entered as 0 has no price', async () => {
-    await publish([GOLD, { ...TEJABI, price: '0' }]);
+    await publishAsEditor([GOLD, { ...TEJABI, price: '0' }]);
     assert.equal((await getRate('metal', 'tejabi_gold')).price, null);
   });
 
   test("yesterday's tejabi price does not pass as today's", async () => {
-    await publish([GOLD, TEJABI], YESTERDAY);
-    await publish([GOLD]);
+    await publishAsEditor([GOLD, TEJABI], YESTERDAY);
+    await publishAsEditor([GOLD]);
     assert.equal((await getRate('metal', 'tejabi_gold')).price, null);
   });
 
   test('a tejabi price entered by mistake can be cleared', async () => {
-    await publish([GOLD, TEJABI]);
-    await publish([GOLD, { ...TEJABI, price: '' }]);
+    await publishAsEditor([GOLD, TEJABI]);
+    await publishAsEditor([GOLD, { ...TEJABI, price: '' }]);
     assert.equal((await getRate('metal', 'tejabi_gold')).price, null);
   });
 
@@ -95,7 +95,7 @@ describe('rates', () => {
   });
 
   test('a jump is questioned and nothing is published', async () => {
-    await publish([GOLD], YESTERDAY);
+    await publishAsEditor([GOLD], YESTERDAY);
     const rates = [PETROL, { ...GOLD, price: '30680' }];
     const { body } = await server.editor.post('/desk/rates', { rates }).expect(409);
     assert.deepEqual(body.error.fields, {
@@ -111,20 +111,20 @@ describe('rates', () => {
   });
 
   test('a jump is published once the editor allows it', async () => {
-    await publish([PETROL], YESTERDAY);
-    await publish([{ ...PETROL, price: '230' }], { allowAnomalies: true });
+    await publishAsEditor([PETROL], YESTERDAY);
+    await publishAsEditor([{ ...PETROL, price: '230' }], { allowAnomalies: true });
     assert.equal((await getRate('fuel', 'petrol')).price, '230.00');
   });
 
   test('"no change" republishes a daily price for today', async () => {
-    await publish([GOLD], YESTERDAY);
+    await publishAsEditor([GOLD], YESTERDAY);
     await confirmKind('metal').expect(204);
     const { change, effectiveAt } = await getRate('metal', 'fine_gold');
     assert.deepEqual([change, effectiveAt], ['0.00', TEST_START_TIME]);
   });
 
   test('"no change" refreshes a fuel price and keeps the date it took effect', async () => {
-    await publish([PETROL], { date: '2026-12-01' });
+    await publishAsEditor([PETROL], { date: '2026-12-01' });
     await confirmKind('fuel').expect(204);
     const { effectiveAt, checkedAt } = await getRate('fuel', 'petrol');
     assert.deepEqual([effectiveAt, checkedAt], ['2026-11-30T18:15:00.000Z', TEST_START_TIME]);
@@ -150,15 +150,15 @@ describe('rates', () => {
   });
 
   test('only kinds checked on a date are confirmed for it', async () => {
-    await publish([DOLLAR, GOLD, PETROL], YESTERDAY);
+    await publishAsEditor([DOLLAR, GOLD, PETROL], YESTERDAY);
     await confirmKind('fuel').expect(204);
     assert.deepEqual(await listConfirmedKinds(), ['fuel']);
     assert.deepEqual(await listConfirmedKinds(TOMORROW), []);
   });
 
   test("tomorrow's price appears tomorrow", async () => {
-    await publish([PETROL]);
-    await publish([{ ...PETROL, price: '205' }], TOMORROW);
+    await publishAsEditor([PETROL]);
+    await publishAsEditor([{ ...PETROL, price: '205' }], TOMORROW);
     assert.equal((await getRate('fuel', 'petrol')).price, '200.00');
     server.clock.advance(DAY_MS);
     assert.equal((await getRate('fuel', 'petrol')).price, '205.00');
@@ -172,7 +172,7 @@ describe('rates', () => {
 
   test('history runs from the price in force at its start to today', async () => {
     for (const date of ['2026-01-01', '2026-02-01', '2026-12-01', '2027-01-08']) {
-      await publish([{ ...PETROL, price: `200.${date.slice(5, 7)}` }], { date });
+      await publishAsEditor([{ ...PETROL, price: `200.${date.slice(5, 7)}` }], { date });
     }
     const { body } = await server.createGuest().get('/rates/history', { kind: 'fuel' });
     const dates = body.items.map((point) => point.date);

@@ -18,16 +18,17 @@ describe('spreadsheet imports', () => {
     editor = await server.createUser({ role: 'editor' });
   });
 
-  const upload = (path, content) => editor.upload(`/desk/imports/${path}`, content, 'import.csv');
+  const importSheet = (path, content) =>
+    editor.upload(`/desk/imports/${path}`, content, 'import.csv');
   const getYear = async (year) => (await editor.get(`/calendar/years/${year}`).expect(200)).body;
 
   async function getFirstProblem(name, content) {
-    const { body } = await upload(`${name}?preview=true`, content).expect(200);
+    const { body } = await importSheet(`${name}?preview=true`, content).expect(200);
     return body.problems[0];
   }
 
   test('a calendar file stores its events and tithis', async () => {
-    await upload('calendar', FILES.calendar).expect(200);
+    await importSheet('calendar', FILES.calendar).expect(200);
     const { events, tithis } = await getYear(2080);
     assert.deepEqual(
       events.map(({ nameEn, scope, isHoliday }) => [nameEn, scope, isHoliday]),
@@ -40,14 +41,14 @@ describe('spreadsheet imports', () => {
   });
 
   test('repeating a calendar import changes nothing', async () => {
-    await upload('calendar', FILES.calendar).expect(200);
+    await importSheet('calendar', FILES.calendar).expect(200);
     const firstResult = await getYear(2080);
-    await upload('calendar', FILES.calendar).expect(200);
+    await importSheet('calendar', FILES.calendar).expect(200);
     assert.deepEqual(await getYear(2080), firstResult);
   });
 
   test('a row with one name updates the event and keeps its other fields', async () => {
-    await upload('calendar', 'मिति,पर्व,scope\n१ वैशाख २०८२,नयाँ वर्ष,women').expect(200);
+    await importSheet('calendar', 'मिति,पर्व,scope\n१ वैशाख २०८२,नयाँ वर्ष,women').expect(200);
     const events = (await getYear(2082)).events.filter((event) => event.bsDate === '2082-01-01');
     assert.deepEqual(
       events.map(({ nameEn, scope, isHoliday }) => [nameEn, scope, isHoliday]),
@@ -56,14 +57,15 @@ describe('spreadsheet imports', () => {
   });
 
   test('a preview stores nothing', async () => {
-    await upload('calendar?preview=true', 'date,event\n2079-01-01,Fair').expect(200);
+    await importSheet('calendar?preview=true', 'date,event\n2079-01-01,Fair').expect(200);
     assert.deepEqual((await getYear(2079)).events, []);
   });
 
   test('one bad row rejects the whole file', async () => {
-    const { body } = await upload('calendar', 'date,tithi\n2078-01-01,1\n2078-01-02,31').expect(
-      422,
-    );
+    const { body } = await importSheet(
+      'calendar',
+      'date,tithi\n2078-01-01,1\n2078-01-02,31',
+    ).expect(422);
     assert.match(body.error.message, /^Nothing was imported. Row 3: tithi: Write a whole number/);
     assert.deepEqual((await getYear(2078)).tithis, {});
   });
@@ -91,8 +93,8 @@ describe('spreadsheet imports', () => {
   });
 
   test('a repeated horoscope file stores each language once, under its date', async () => {
-    await upload('horoscopes', FILES.horoscopes).expect(200);
-    await upload('horoscopes', FILES.horoscopes).expect(200);
+    await importSheet('horoscopes', FILES.horoscopes).expect(200);
+    await importSheet('horoscopes', FILES.horoscopes).expect(200);
     const { body } = await editor.get('/desk/horoscopes/2027-01-08').expect(200);
     assert.deepEqual(
       body.items.map(({ sign, text }) => `${sign} ${text}`),
@@ -101,14 +103,14 @@ describe('spreadsheet imports', () => {
   });
 
   test('a horoscope file without a date column is for today', async () => {
-    const { body } = await upload('horoscopes', 'sign,text\nVirgo,Rest.').expect(200);
+    const { body } = await importSheet('horoscopes', 'sign,text\nVirgo,Rest.').expect(200);
     assert.deepEqual(body.items, [
       { row: 2, date: TEST_DATE, sign: 'virgo', language: 'en', text: 'Rest.' },
     ]);
   });
 
   test('any header that mentions a date is the horoscope date column', async () => {
-    const { body } = await upload(
+    const { body } = await importSheet(
       'horoscopes?preview=true',
       'Publish date (BS),sign,text\n2083-09-24,Leo,Rest.',
     );
@@ -124,7 +126,7 @@ describe('spreadsheet imports', () => {
   });
 
   test('a file over 2 MB is refused', async () => {
-    await upload('calendar', Buffer.alloc(2 * 1024 * 1024 + 1)).expect(413);
+    await importSheet('calendar', Buffer.alloc(2 * 1024 * 1024 + 1)).expect(413);
   });
 
   for (const [name, content] of Object.entries(FILES)) {
@@ -133,7 +135,7 @@ describe('spreadsheet imports', () => {
       const byteArbitrary = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('\0\n\t",;-/09')));
       const mutation = [fc.nat(bytes.length), fc.nat(4), fc.array(byteArbitrary, { maxLength: 3 })];
       const property = fc.asyncProperty(...mutation, async (index, deleteCount, insertion) => {
-        const { status, body } = await upload(
+        const { status, body } = await importSheet(
           name,
           bytes.toSpliced(index, deleteCount, ...insertion),
         );

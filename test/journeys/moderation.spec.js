@@ -22,17 +22,17 @@ async function pressOnPost(page, post, keys) {
 }
 
 test('a moderator clears the queue from the keyboard', async ({ server, openNewsroom }) => {
-  const withTitle = (title) => ({ fields: { title } });
-  const good = await insertPendingPost(server, author, withTitle('A post to approve'));
-  const blurred = await insertPendingPost(server, author, withTitle('A post to reject'));
-  const reported = await insertPublishedPost(server, author, withTitle('A post to restore'));
+  const buildOverrides = (title) => ({ fields: { title } });
+  const acceptable = await insertPendingPost(server, author, buildOverrides('A post to approve'));
+  const blurred = await insertPendingPost(server, author, buildOverrides('A post to reject'));
+  const reported = await insertPublishedPost(server, author, buildOverrides('A post to restore'));
   await insertReports(server, reported, 3);
   const page = await openNewsroom({ staff, path: '/moderation' });
 
   await pressOnPost(page, reported, ['a']);
-  await pressOnPost(page, good, ['j']);
+  await pressOnPost(page, acceptable, ['j']);
   await pressOnPost(page, blurred, ['6', 'r']);
-  await pressOnPost(page, good, ['a']);
+  await pressOnPost(page, acceptable, ['a']);
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
   expect(await server.db.post.findMany({ orderBy: { createdAt: 'asc' } })).toMatchObject([

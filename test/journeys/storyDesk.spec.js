@@ -139,9 +139,9 @@ test('the second of two editors keeps their text and merges it', async ({
   const { id } = await insertStory(server);
   const page = await openNewsroom({ path: `/stories/${id}`, staff: editor });
   await getField(page, 'Summary').fill(SUMMARY);
-  const colleague = await server.createUser({ role: 'editor' });
-  const { body: story } = await colleague.get(`/desk/stories/${id}`);
-  await colleague.put(`/desk/stories/${id}`, { ...story, title: TITLE }).expect(200);
+  const otherEditor = await server.createUser({ role: 'editor' });
+  const { body: story } = await otherEditor.get(`/desk/stories/${id}`);
+  await otherEditor.put(`/desk/stories/${id}`, { ...story, title: TITLE }).expect(200);
 
   await clickButton(page, 'Publish correction');
   await expect(page.getByRole('alert', { name: /changed while you/ })).toContainText(TITLE);

@@ -13,7 +13,7 @@ const FORMAT = {
 const HEADER = 'date,event_name\n';
 const ROW = '2083-09-23,मेला\n';
 
-const parse = (content) => parseSpreadsheet(Buffer.from(content), FORMAT);
+const parseContent = (content) => parseSpreadsheet(Buffer.from(content), FORMAT);
 
 const ACCEPTED_FILES = {
   'a byte order mark and CRLF': `\ufeff${HEADER}${ROW}`.replaceAll('\n', '\r\n'),
@@ -59,7 +59,7 @@ const REFUSED_FILES = {
 
 for (const [name, content] of Object.entries(ACCEPTED_FILES)) {
   test(`reads a file with ${name}`, () => {
-    const { items, problems } = parse(content);
+    const { items, problems } = parseContent(content);
     assert.deepEqual(problems, []);
     assert.deepEqual(
       items.map(({ row, ...values }) => values),
@@ -70,7 +70,7 @@ for (const [name, content] of Object.entries(ACCEPTED_FILES)) {
 
 for (const [name, [content, expected]] of Object.entries(REFUSED_FILES)) {
   test(`locates the problem in a file with ${name}`, () => {
-    const [{ row, column, message }] = parse(content).problems;
+    const [{ row, column, message }] = parseContent(content).problems;
     assert.deepEqual([row, column], [expected.row, expected.column]);
     assert.match(message, expected.message);
   });

@@ -30,12 +30,12 @@ export function deleteImageIfUnused(services, id) {
 }
 
 export async function deleteUnusedImages(services) {
-  const olderThan = (days) => ({ lt: new Date(services.clock.now() - days * DAY_MS) });
+  const buildAgeFilter = (days) => ({ lt: new Date(services.clock.now() - days * DAY_MS) });
   const images = await services.db.media.findMany({
     where: {
       ...UNUSED_IMAGE_FILTER,
-      createdAt: olderThan(MEMBER_RETENTION_DAYS),
-      OR: [{ uploader: { role: 'member' } }, { createdAt: olderThan(DEFAULT_RETENTION_DAYS) }],
+      createdAt: buildAgeFilter(MEMBER_RETENTION_DAYS),
+      OR: [{ uploader: { role: 'member' } }, { createdAt: buildAgeFilter(DEFAULT_RETENTION_DAYS) }],
     },
     select: { id: true },
   });

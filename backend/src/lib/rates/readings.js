@@ -45,9 +45,9 @@ function toHeldReadingRow({ reading, anomaly }) {
   };
 }
 
-/** A good price settles whatever was held for its own day or an earlier one. */
-async function settleHeldReadings({ db, clock }, goodReadings) {
-  const lastDateByCode = new Map(goodReadings.map(({ code, date }) => [code, date]));
+/** A valid price settles whatever was held for its own day or an earlier one. */
+async function settleHeldReadings({ db, clock }, validReadings) {
+  const lastDateByCode = new Map(validReadings.map(({ code, date }) => [code, date]));
   const superseded = [...lastDateByCode].map(([code, date]) => ({
     code,
     date: { lte: toDateColumn(date) },
@@ -70,9 +70,9 @@ export async function applyPlan(services, steps) {
   const heldRows = steps.filter((step) => step.outcome === 'held').map(toHeldReadingRow);
   await services.db.heldReading.createMany({ data: heldRows, skipDuplicates: true });
 
-  const goodSteps = steps.filter((step) => ['published', 'unchanged'].includes(step.outcome));
+  const validSteps = steps.filter((step) => ['published', 'unchanged'].includes(step.outcome));
   await settleHeldReadings(
     services,
-    goodSteps.map((step) => step.reading),
+    validSteps.map((step) => step.reading),
   );
 }
