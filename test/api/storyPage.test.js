@@ -27,6 +27,14 @@ describe('the public page of a story', () => {
     assert.ok((await renderPage({ id: 'bridge' })).includes('href="sarsarti://s/bridge"'));
   });
 
+  it('ignores punctuation after the link', async () => {
+    const { id } = await insertStory(server);
+    await server
+      .createGuest()
+      .get(encodeURI(`/s/${id}।`))
+      .expect(200);
+  });
+
   it('escapes markup in every text field', async () => {
     const markup = '"><script>alert(1)</script>';
     const fieldNames = ['title', 'summary', 'body', 'sourceName', 'photoCredit', 'correctionNote'];

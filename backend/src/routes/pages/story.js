@@ -1,8 +1,8 @@
 // The page behind a story's short link, with the Open Graph tags that messaging apps unfurl.
+import { z } from 'zod';
 import { formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { getRenditionUrl } from '@sarsarti/rules/images.js';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
-import { idParamsSchema } from '@sarsarti/rules/schemas/common.js';
 import { splitParagraphs } from '@sarsarti/rules/text.js';
 import { findVisibleStoriesByIds } from '../../lib/stories/visibleStories.js';
 import { sendPage } from './layout.js';
@@ -75,7 +75,8 @@ export const storyPageRoutes = [
     path: '/s/:id',
     summary: 'Show the public page of a story',
     permission: 'anonymous',
-    params: idParamsSchema,
+    // A link copied from a message often ends in the sentence's punctuation.
+    params: z.object({ id: z.string().overwrite((id) => /^[\w-]*/.exec(id)[0]) }),
     contentType: 'text/html',
     async handle(services, { params, response }) {
       const [story] = await findVisibleStoriesByIds(services, { viewer: null, ids: [params.id] });
