@@ -7,5 +7,7 @@ export function getChromiumLaunchOptions() {
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  // No host name resolves, so a page cannot reach anything beyond this machine.
+  const loopbackOnly = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', loopbackOnly] };
 }
