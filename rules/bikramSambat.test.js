@@ -50,12 +50,12 @@ for (const timeZone of ['Asia/Kathmandu', 'America/Los_Angeles', 'Pacific/Auckla
         assert.deepEqual(convertAdToBs(adDate), bsDate);
     });
 
-    test('dates that other calendars got wrong are right', () => {
+    test('dates on which calendars disagree convert correctly', () => {
       assert.deepEqual(convertAdToBs('2025-06-03'), { year: 2082, month: 2, day: 20 });
       assert.deepEqual(convertAdToBs('2024-08-05'), { year: 2081, month: 4, day: 21 });
     });
 
-    test('month lengths that other calendars got wrong are right', () => {
+    test('month lengths on which calendars disagree are correct', () => {
       assert.deepEqual(getMonthLengths(2081).slice(1, 3), [32, 31]);
       assert.deepEqual(
         [6, 8, 9, 10].map((month) => getMonthLengths(2083)[month - 1]),

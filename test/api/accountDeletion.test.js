@@ -33,7 +33,7 @@ describe('DELETE /account', () => {
     assert.equal((await fetch(story.imageUrls[0])).status, 404);
   });
 
-  it('frees the address for a new account, which the job leaves alone', async () => {
+  it('frees the address for a new account, which the job does not erase', async () => {
     const member = await server.createUser();
     await member.delete('/account');
 

@@ -117,7 +117,7 @@ describe('notifications', () => {
     assert.equal(pushes.length, 1);
   });
 
-  it('forgets a token that the sender reports as invalid', async () => {
+  it('deletes a token that the sender reports as invalid', async () => {
     await registerDevice({ pushToken: 'expired' });
     await pushBreakingNews();
     assert.equal((await server.db.device.findFirst()).pushToken, null);

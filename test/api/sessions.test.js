@@ -7,7 +7,7 @@ import { useTestServer } from '../support/useTestServer.js';
 describe('POST /auth/signin', () => {
   const server = useTestServer();
 
-  it('gives a newcomer a member account without a name', async () => {
+  it('creates a member without a name for an unknown address', async () => {
     const { body } = await postSignIn(server, await requestCredential(server)).expect(200);
     assert.deepEqual([body.user.role, body.user.displayName], ['member', '']);
   });

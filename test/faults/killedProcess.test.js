@@ -25,7 +25,7 @@ describe('a process that is killed', () => {
     return Promise.all(clients.map(sendWithRetries));
   }
 
-  it('neither loses nor doubles a story', async () => {
+  it('neither loses nor duplicates a story', async () => {
     const editor = await server.createUser({ role: 'editor' });
     const titles = Array.from({ length: WRITE_COUNT }, (_, index) => `Bulletin number ${index}`);
 

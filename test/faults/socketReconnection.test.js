@@ -44,7 +44,7 @@ describe('all sockets reconnecting at once', () => {
     }
   }
 
-  it('takes every client back after a database outage', async () => {
+  it('accepts every reconnection after a database outage', async () => {
     const clients = await connectClients(cluster.processes);
     cluster.databaseProxy.stop();
     await Promise.all(clients.map((client) => client.closeCode));

@@ -107,7 +107,7 @@ test('an earlier ball can be corrected', async ({ openScorer }) => {
   await expectSavedScore('8/0 (0.3)');
 });
 
-test('balls whose answers are lost survive a reload and count once', async ({ openScorer }) => {
+test('balls whose responses are lost survive a reload and count once', async ({ openScorer }) => {
   const { page, expectSavedScore } = await openScorer([0]);
   await page.route(/\/events/, async (route) => {
     await route.fetch();

@@ -152,7 +152,7 @@ test('the second of two editors keeps their text and merges it', async ({
   expect(await server.db.story.findMany()).toMatchObject([{ title: TITLE, summary: SUMMARY }]);
 });
 
-test('resending a story whose response was lost does not double it', async ({
+test('resending a story whose response was lost does not duplicate it', async ({
   server,
   openNewsroom,
 }) => {
