@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import express from 'express';
 
 /** `items` are the XML contents of <item> elements. */
-export function buildRss(items, { title = 'Hill Courier', encoding = 'UTF-8' } = {}) {
-  return `<?xml version="1.0" encoding="${encoding}"?>
+export function buildRss(items, { title = 'Hill Courier' } = {}) {
+  return `<?xml version="1.0" encoding="UTF-8"?>
 <rss version="2.0" xmlns:media="http://search.yahoo.com/mrss/"
   xmlns:content="http://purl.org/rss/1.0/modules/content/">
 <channel><title>${title}</title><link>https://courier.example/</link>
