@@ -6,7 +6,7 @@ import pg from 'pg';
 const RECONNECT_DELAY_MS = 500;
 // A connection can die without an error, for example behind a firewall, so it is also probed.
 const PROBE_INTERVAL_MS = 5000;
-// Generous, because a false alarm on a busy machine disconnects every WebSocket client.
+// Long, because a false positive on a busy machine disconnects every WebSocket client.
 const RESPONSE_TIMEOUT_MS = 15_000;
 
 /**

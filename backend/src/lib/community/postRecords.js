@@ -36,7 +36,7 @@ export async function recordPostEvent(services, post, action) {
   });
 }
 
-/** Publishes a locked post and settles its reports. A restored post keeps its place in the feed. */
+/** Publishes a locked post and settles its reports. A restored post keeps its feed position. */
 export async function publishPost(services, post) {
   const now = services.clock.now();
   const isRestored = post.status === 'published' || post.status === 'removed';

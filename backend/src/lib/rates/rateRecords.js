@@ -14,7 +14,7 @@ export function fromPriceRow(row) {
   };
 }
 
-/** Writers decide from what they read, so they take turns: a poll cannot undo a correction. */
+/** Writers decide from what they read, so they are serialized: a poll cannot undo a correction. */
 export function runWithRateLock(services, operation) {
   return runExclusively(services, 'rates', operation);
 }
