@@ -15,7 +15,7 @@ const THUMBHASH_EDGE = 64;
 const RENDITIONS = [
   { name: RENDITION_FILE_NAMES.full, edge: MAX_IMAGE_EDGE, format: 'jpeg', quality: 78 },
   { name: RENDITION_FILE_NAMES.card, edge: 720, format: 'webp', quality: 56, effort: 6 },
-  { name: RENDITION_FILE_NAMES.small, edge: 400, format: 'webp', quality: 45, effort: 6 },
+  { name: RENDITION_FILE_NAMES.small, edge: 400, format: 'webp', quality: 40, effort: 6 },
 ];
 
 const fitWithin = (image, edge) =>
