@@ -70,10 +70,19 @@ export function usePublishDraft(key, { onPublished }) {
 }
 
 /** `data` is the array of loaded posts. It is polled while a recent post is pending. */
+async function loadOwnPosts(cursor) {
+  const page = await fetchOwnPosts(cursor);
+  // A published post cannot be edited, so its unfinished edit could never be opened again.
+  for (const post of page.items) {
+    if (post.status === 'published' && getDrafts()[post.id]) discardDraft(post.id);
+  }
+  return page;
+}
+
 export function useOwnPosts() {
   return useInfiniteQuery({
     queryKey: OWN_POSTS_KEY,
-    queryFn: ({ pageParam }) => fetchOwnPosts(pageParam),
+    queryFn: ({ pageParam }) => loadOwnPosts(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
