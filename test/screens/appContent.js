@@ -60,6 +60,9 @@ export async function seedAppContent(server) {
     upcomingMatch: (await db.match.findFirst({ where: { status: 'upcoming' } })).id,
   };
   // The Source screen loads this address, so it is a page of the test server.
-  await db.story.update({ where: { id: ids.story }, data: { sourceUrl: `${server.url}/terms` } });
+  // The server's own pages refuse to load in the preview's iframe.
+  const sourceUrl =
+    'data:text/html,<html lang="en"><title>Source</title><h1>The source article</h1>';
+  await db.story.update({ where: { id: ids.story }, data: { sourceUrl } });
   return ids;
 }
