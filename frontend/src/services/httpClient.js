@@ -7,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** `code` is the API's error code, or "network" when the server could not be reached. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor({ status, code, message, fields }) {
     super(message);
     Object.assign(this, { status, code, fields });

@@ -11,7 +11,7 @@ const usePendingReactions = create(() => ({}));
 const getPendingType = (storyId) => usePendingReactions.getState()[storyId];
 
 /** Returns the story's `{ reactionCounts, myReaction }` as they will be once `type` is saved. */
-export function applyReaction({ reactionCounts, myReaction }, type) {
+function applyReaction({ reactionCounts, myReaction }, type) {
   if (type === undefined || type === myReaction) return { reactionCounts, myReaction };
   const counts = { ...reactionCounts };
   if (myReaction) counts[myReaction] = Math.max(0, counts[myReaction] - 1);
