@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import PagerControls from './PagerControls.jsx';
 import { usePlatform } from './PlatformContext.js';
 
-const NEIGHBOUR_COUNT = 2;
+const MAX_DRAWN_DISTANCE = 2;
 
 // The native pager wraps every child again whenever it renders, so the pages get what changes on
 // a swipe through these contexts, and the pager renders only when pages are added.
@@ -35,7 +35,7 @@ function DrawnPage({ index, isCurrent }) {
 
 function Page({ index }) {
   const distance = Math.abs(index - useContext(CurrentIndexContext));
-  return distance <= NEIGHBOUR_COUNT && <DrawnPage index={index} isCurrent={distance === 0} />;
+  return distance <= MAX_DRAWN_DISTANCE && <DrawnPage index={index} isCurrent={distance === 0} />;
 }
 
 /** Returns the index in `keys` of the current card or, if it is gone, of the next that remains. */

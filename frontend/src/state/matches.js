@@ -30,7 +30,7 @@ async function loadMatches(cursor) {
   return page;
 }
 
-async function loadScorecard(id, version) {
+async function loadMatchDetail(id, version) {
   const { innings, ...match } = await fetchMatch(id, version);
   recordMatch(match);
   return { ...match, innings };
@@ -124,7 +124,7 @@ export function useScorecard(id) {
     queryKey,
     queryFn() {
       const isCatchingUp = latest?.version > queryClient.getQueryData(queryKey)?.version;
-      return loadScorecard(id, isCatchingUp ? latest.version : undefined);
+      return loadMatchDetail(id, isCatchingUp ? latest.version : undefined);
     },
     refetchInterval: (query) =>
       !isSocketConnected && query.state.data?.status !== 'finished' && POLL_INTERVAL_MS,

@@ -17,10 +17,10 @@ test('an ad follows every 8 stories', () => {
 test('an ad never touches a memorial', () => {
   const property = fc.property(feedArbitrary, (storyIds) => {
     const keys = insertAdKeys(storyIds, isMemorial);
-    const neighbours = keys.flatMap((key, index) =>
+    const adjacentKeys = keys.flatMap((key, index) =>
       isAdKey(key) ? [keys[index - 1], keys[index + 1]] : [],
     );
-    expect(neighbours.filter(isMemorial)).toEqual([]);
+    expect(adjacentKeys.filter(isMemorial)).toEqual([]);
   });
   fc.assert(property, { seed: 1 });
 });

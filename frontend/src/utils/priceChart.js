@@ -29,9 +29,9 @@ export function measurePoints(points) {
 /** Maps points that span at least one day to `{ x, y }`. A constant price is centred. */
 export function toCoordinates(points, { width, height }) {
   const { low, high, dayCount } = measurePoints(points);
-  const scale = (fraction, length) => INSET + fraction * (length - 2 * INSET);
+  const toCoordinate = (fraction, length) => INSET + fraction * (length - 2 * INSET);
   return points.map(({ date, value }) => ({
-    x: scale(countDaysBetween(points[0].date, date) / dayCount, width),
-    y: scale(high === low ? 0.5 : (high - value) / (high - low), height),
+    x: toCoordinate(countDaysBetween(points[0].date, date) / dayCount, width),
+    y: toCoordinate(high === low ? 0.5 : (high - value) / (high - low), height),
   }));
 }

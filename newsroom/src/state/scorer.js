@@ -22,12 +22,12 @@ export function useScorebook(id) {
 }
 
 function overlayOperations({ setup, teams, events: savedEvents }, operations) {
-  const replay = (events) => ({ events, state: replayMatch({ ...setup, teams }, events) });
+  const replayEvents = (events) => ({ events, state: replayMatch({ ...setup, teams }, events) });
   try {
-    return replay(operations.reduce(applyOperation, savedEvents));
+    return replayEvents(operations.reduce(applyOperation, savedEvents));
   } catch (error) {
     // The operations conflict with someone else's, and the server will refuse them too.
-    if (error instanceof ScoringError) return replay(savedEvents);
+    if (error instanceof ScoringError) return replayEvents(savedEvents);
     throw error;
   }
 }

@@ -8,8 +8,8 @@ const REFETCH_INTERVAL_MS = 10_000;
 
 export function useWireItems() {
   const query = usePagedList(['wire'], api.fetchWireItems);
-  const refetch = () => query.refetch({ cancelRefetch: false });
-  useInterval(refetch, REFETCH_INTERVAL_MS, { autoInvoke: true });
+  const refetchItems = () => query.refetch({ cancelRefetch: false });
+  useInterval(refetchItems, REFETCH_INTERVAL_MS, { autoInvoke: true });
   return query;
 }
 
@@ -20,16 +20,16 @@ function useSelection(items) {
   const [selectedId, setSelectedId] = useState();
   const selectedItem = items.find((item) => item.id === selectedId) ?? items[0];
   if (selectedItem?.id !== selectedId) setSelectedId(selectedItem?.id);
-  const getNeighbor = (offset) => items[items.indexOf(selectedItem) + offset];
+  const getAdjacentItem = (offset) => items[items.indexOf(selectedItem) + offset];
   const selectItem = (item) => item && setSelectedId(item.id);
-  return { selectedItem, selectItem, getNeighbor };
+  return { selectedItem, selectItem, getAdjacentItem };
 }
 
 /** A decision selects the next item at once. If the server refuses it, the item returns. */
 export function useWireTriage(loadedItems) {
   const decidedIds = useSet();
   const items = loadedItems.filter((item) => !decidedIds.has(item.id));
-  const { selectedItem, selectItem, getNeighbor } = useSelection(items);
+  const { selectedItem, selectItem, getAdjacentItem } = useSelection(items);
   const [lastDecision, setLastDecision] = useState(null);
   const acceptance = useWireAcceptance();
   const dismissal = useDeskMutation(api.dismissWireItem);
@@ -39,7 +39,7 @@ export function useWireTriage(loadedItems) {
   /** Resolves to whether the server accepted the decision. */
   async function applyDecision(kind, request) {
     const item = selectedItem;
-    selectItem(getNeighbor(1) ?? getNeighbor(-1));
+    selectItem(getAdjacentItem(1) ?? getAdjacentItem(-1));
     decidedIds.add(item.id);
     setLastDecision({ kind, item, request });
     try {
@@ -73,7 +73,7 @@ export function useWireTriage(loadedItems) {
     items,
     selectedItem,
     selectItem,
-    moveSelection: (offset) => selectItem(getNeighbor(offset)),
+    moveSelection: (offset) => selectItem(getAdjacentItem(offset)),
     lastDecision,
     undoDecision,
     publishItem: (body) =>

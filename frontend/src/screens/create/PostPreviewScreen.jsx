@@ -97,11 +97,11 @@ export default function PostPreviewScreen({ navigation, route }) {
   }
 
   if (!post) return <MissingDraft />;
-  const publish = () => requireMember(publication.mutate);
+  const handlePublish = () => requireMember(publication.mutate);
   return (
     <Screen
       title={t('community.steps.preview')}
-      footer={<PublishControls publication={publication} onPublish={publish} />}
+      footer={<PublishControls publication={publication} onPublish={handlePublish} />}
     >
       <View style={styles.steps}>
         {publication.isPending ? (

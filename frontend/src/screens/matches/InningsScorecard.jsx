@@ -5,7 +5,7 @@ import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import FigureTable from './FigureTable.jsx';
-import { formatDismissal, formatRunRates } from './matchLabels.js';
+import { describeDismissal, formatRunRates } from './matchLabels.js';
 import RunsPerOverChart from './RunsPerOverChart.jsx';
 
 function TotalRow({ label, detail, value }) {
@@ -30,7 +30,7 @@ function BattingTable({ innings, liveSummary }) {
   const striker = liveSummary?.batters.find((batter) => batter.isOnStrike);
   const rows = innings.batters.map((batter) => ({
     ...batter,
-    detail: formatDismissal(locale, batter.dismissal),
+    detail: describeDismissal(locale, batter.dismissal),
     isActive: !batter.dismissal,
     isOnStrike: batter.name === striker?.name,
   }));

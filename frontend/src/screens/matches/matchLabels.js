@@ -45,7 +45,7 @@ function getFielderContext({ bowler, fielders }) {
   return fielders[0] === bowler ? 'byBowler' : undefined;
 }
 
-export function formatDismissal({ t }, dismissal) {
+export function describeDismissal({ t }, dismissal) {
   if (!dismissal) return t('matches.dismissals.not_out');
   return t(`matches.dismissals.${dismissal.kind}`, {
     context: getFielderContext(dismissal),

@@ -8,9 +8,9 @@ import QueryContent from '../../../components/QueryContent.jsx';
 import { useScorebook, useScorer } from '../../../state/scorer.js';
 import EventForm from './EventForm.jsx';
 import { EVENT_FORMS } from './eventForms.js';
+import NextBallEntry from './NextBallEntry.jsx';
 import OverLog from './OverLog.jsx';
 import Scoreboard, { RefusalAlert } from './Scoreboard.jsx';
-import ScoringControls from './ScoringControls.jsx';
 import SetupForm from './SetupForm.jsx';
 
 /** Adds `event` or, if the match already has it, corrects it. */
@@ -53,7 +53,7 @@ function Scorer({ scorebook }) {
       <Stack gap={8}>
         {outbox.refusal && <RefusalAlert matchId={scorebook.id} outbox={outbox} />}
         <Scoreboard state={state} outbox={outbox} />
-        <ScoringControls
+        <NextBallEntry
           // The choice of players starts again when the squads or the toss change.
           key={JSON.stringify(scorebook.setup)}
           scorer={scorer}

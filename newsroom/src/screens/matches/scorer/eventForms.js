@@ -16,8 +16,11 @@ export function splitNames(text) {
 }
 
 function buildKindOptions(kinds) {
-  const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
-  return Object.entries(kinds).map(([value, { label }]) => ({ value, label: capitalize(label) }));
+  const capitalizeLabel = (text) => text[0].toUpperCase() + text.slice(1);
+  return Object.entries(kinds).map(([value, { label }]) => ({
+    value,
+    label: capitalizeLabel(label),
+  }));
 }
 
 function convertBallValues({ wicket, ...values }) {

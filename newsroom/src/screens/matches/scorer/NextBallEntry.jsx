@@ -39,7 +39,7 @@ function MoreMenu({ disabled, onRuling, onEditSetup }) {
 }
 
 /** `onDraft(event)` opens the form for an event that needs more than one press. */
-export default function ScoringControls({ scorer, disabled, onDraft, onEditSetup }) {
+export default function NextBallEntry({ scorer, disabled, onDraft, onEditSetup }) {
   const { state, events, outbox, submitOperation } = scorer;
   const innings = getCurrentInnings(state);
   const isInPlay = !getResult(state);
