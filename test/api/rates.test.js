@@ -131,17 +131,17 @@ describe('rates', () => {
   });
 
   test('"no change" for tomorrow does not bring back a price that was since corrected', async () => {
-    await publish([GOLD]);
+    await publishAsEditor([GOLD]);
     await confirmKind('metal', TOMORROW).expect(204);
-    await publish([{ ...GOLD, price: '308000' }]);
+    await publishAsEditor([{ ...GOLD, price: '308000' }]);
     server.clock.advance(DAY_MS);
     assert.equal((await getRate('metal', 'fine_gold')).price, '308000.00');
   });
 
   test('"no change" for tomorrow stands while the price is the same', async () => {
-    await publish([GOLD]);
+    await publishAsEditor([GOLD]);
     await confirmKind('metal', TOMORROW).expect(204);
-    await publish([GOLD]);
+    await publishAsEditor([GOLD]);
     assert.deepEqual(await listConfirmedKinds(TOMORROW), ['metal']);
   });
 

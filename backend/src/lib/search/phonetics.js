@@ -40,7 +40,7 @@ const SKELETON_RULES = [
 ];
 
 /** Romanizes a word from extractWords. A Roman word is returned unchanged. */
-export function romanizeWord(word) {
+function romanizeWord(word) {
   return word
     .replace(/ज्ञ/g, 'ग्य')
     .replace(SYLLABLE_PATTERN, (syllable, consonant, sign, index, text) => {
