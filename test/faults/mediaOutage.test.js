@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { describe, it } from 'node:test';
