@@ -3,6 +3,8 @@ export default {
     signIn: 'Sign in',
     introduction: 'React to stories, publish posts and keep your saved stories on all your phones.',
     sessionExpired: 'Your session has ended. Sign in again to carry on where you left off.',
+    otherAccountWarning:
+      'This phone has a draft or unsent changes. Signing in to a different account discards them.',
     method: 'Sign in by',
     email: {
       name: 'E-mail',
@@ -49,6 +51,8 @@ export default {
     signIn: 'साइन इन',
     introduction: 'प्रतिक्रिया दिनुहोस्, पोस्ट गर्नुहोस् र सेभ गरेका समाचार जुनसुकै फोनमा पाउनुहोस्।',
     sessionExpired: 'साइन इनको अवधि सकियो। छाडेकै ठाउँबाट अघि बढ्न फेरि साइन इन गर्नुहोस्।',
+    otherAccountWarning:
+      'यो फोनमा ड्राफ्ट वा पठाउन बाँकी परिवर्तन छन्। अर्कै खातामा साइन इन गरे ती मेटिन्छन्।',
     method: 'साइन इन गर्ने तरिका',
     email: {
       name: 'इमेल',
