@@ -15,19 +15,3 @@ export function createBatchLoader(loadBatch) {
     return loadersByServices.get(services).load(key);
   };
 }
-
-/**
- * Returns `write(services, request)`. Concurrent requests with the same `getGroupKey(request)`
- * share one call of `writeGroup(services, requests)`, and each resolves to its result. Writes to
- * one counter row then take its lock, and wait for the disk, once per group.
- */
-export function createGroupWriter(getGroupKey, writeGroup) {
-  return createBatchLoader(async (services, requests) => {
-    const resultsByKey = new Map();
-    for (const key of new Set(requests.map(getGroupKey))) {
-      const group = requests.filter((request) => getGroupKey(request) === key);
-      resultsByKey.set(key, writeGroup(services, group));
-    }
-    return requests.map((request) => resultsByKey.get(getGroupKey(request)));
-  });
-}

@@ -2,8 +2,8 @@
 // concurrent votes and cascading deletes.
 import { randomUUID } from 'node:crypto';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
-import { createGroupWriter } from '../batchLoader.js';
 import { ConflictError, ValidationError } from '../errors.js';
+import { createGroupWriter } from '../groupWriter.js';
 import { getPublishedPoll } from './polls.js';
 
 /**

@@ -1,8 +1,8 @@
 // A trigger on "Reaction" maintains "ReactionCount", so the counts stay exact under concurrent
 // writes and cascading deletes.
 import { Prisma } from '@prisma/client';
-import { createGroupWriter } from '../batchLoader.js';
 import { NotFoundError } from '../errors.js';
+import { createGroupWriter } from '../groupWriter.js';
 import { buildVisibilityFilter, serializeReactionCounts } from './visibleStories.js';
 
 /** Writes reactions to one story. Returns its counts, and the members who may see it. */
