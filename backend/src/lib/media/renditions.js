@@ -18,6 +18,11 @@ const RENDITIONS = [
   { name: RENDITION_FILE_NAMES.small, edge: 400, format: 'webp', quality: 40, effort: 6 },
 ];
 
+// No image is decoded twice, so the operation cache would only hold memory.
+sharp.cache(false);
+// One thread for each image leaves the other cores to requests.
+sharp.concurrency(1);
+
 const fitWithin = (image, edge) =>
   image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 
