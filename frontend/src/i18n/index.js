@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { formatNumber } from '@sarsarti/rules/numbers.js';
 import { TRANSLATIONS_BY_AREA } from './translations.js';
 
@@ -20,15 +19,12 @@ function collectTranslations(language) {
 }
 
 const i18n = createInstance();
-i18n
-  .use(numberFormatter)
-  .use(initReactI18next)
-  .init({
-    lng: 'en',
-    fallbackLng: 'en',
-    initAsync: false,
-    resources: { en: collectTranslations('en'), ne: collectTranslations('ne') },
-    interpolation: { escapeValue: false, alwaysFormat: true },
-  });
+i18n.use(numberFormatter).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: { en: collectTranslations('en'), ne: collectTranslations('ne') },
+  interpolation: { escapeValue: false, alwaysFormat: true },
+});
 
 export default i18n;
