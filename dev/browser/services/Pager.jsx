@@ -1,13 +1,7 @@
-// A vertical pager driven by touch, mouse drag, wheel and arrow keys.
-import {
-  Children,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+// A vertical pager driven by touch, mouse drag, wheel and arrow keys. Like the native pager, it
+// mounts every child, and moves between them without a React render.
+import { Children, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import './Pager.css';
 
 const DRAG_START_DISTANCE = 10;
 const PAGE_TURN_DISTANCE = 50;
@@ -15,36 +9,34 @@ const PAGE_TURN_DISTANCE = 50;
 const WHEEL_BURST_GAP_MS = 80;
 const WHEEL_REPEAT_MS = 900;
 const STEPS_BY_KEY = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
-const PAGE_STYLE = { height: '100%', contain: 'strict' };
+
+function moveTrack(track, index, dragOffset = 0) {
+  track.style.transform = `translateY(calc(${-index * 100}% + ${dragOffset}px))`;
+  track.style.transition = dragOffset === 0 ? '' : 'none';
+}
 
 export default function Pager({ ref, initialIndex, onIndexChange, children }) {
-  const [index, setIndex] = useState(initialIndex);
-  const [dragOffset, setDragOffset] = useState(0);
-  const viewportRef = useRef(null);
+  const trackRef = useRef(null);
+  const indexRef = useRef(initialIndex);
   const dragRef = useRef({ startY: null, hasMoved: false });
   const wheelRef = useRef({ lastEventMs: -Infinity, lastTurnMs: -Infinity });
-  // Memoized so that a drag moves the pages without rendering them.
-  const pages = useMemo(
-    () =>
-      Children.map(children, (page, pageIndex) => (
-        <div inert={pageIndex !== index} style={PAGE_STYLE}>
-          {page}
-        </div>
-      )),
-    [children, index],
-  );
-  const lastIndex = pages.length - 1;
+  const lastIndex = Children.count(children) - 1;
 
   function setPage(newIndex) {
     if (newIndex < 0 || newIndex > lastIndex) return;
-    setIndex(newIndex);
+    const pages = trackRef.current.children;
+    pages[indexRef.current].inert = true;
+    pages[newIndex].inert = false;
+    indexRef.current = newIndex;
+    moveTrack(trackRef.current, newIndex);
     onIndexChange(newIndex);
   }
+  const turnPage = (step) => setPage(indexRef.current + step);
   useImperativeHandle(ref, () => ({ setPage }));
 
   const handleKeyDown = useEffectEvent((event) => {
-    const isCovered = viewportRef.current.closest('[aria-hidden="true"]');
-    if (STEPS_BY_KEY[event.key] && !isCovered) setPage(index + STEPS_BY_KEY[event.key]);
+    const isCovered = trackRef.current.closest('[aria-hidden="true"]');
+    if (STEPS_BY_KEY[event.key] && !isCovered) turnPage(STEPS_BY_KEY[event.key]);
   });
 
   const handlePointerMove = useEffectEvent((event) => {
@@ -52,8 +44,8 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
     if (drag.startY === null) return;
     const offset = event.clientY - drag.startY;
     drag.hasMoved ||= Math.abs(offset) > DRAG_START_DISTANCE;
-    const isPastEdge = offset > 0 ? index === 0 : index === lastIndex;
-    if (drag.hasMoved) setDragOffset(isPastEdge ? 0 : offset);
+    const isPastEdge = indexRef.current === (offset > 0 ? 0 : lastIndex);
+    if (drag.hasMoved) moveTrack(trackRef.current, indexRef.current, isPastEdge ? 0 : offset);
   });
 
   const handlePointerEnd = useEffectEvent((event) => {
@@ -61,9 +53,9 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
     if (drag.startY === null) return;
     const offset = event.clientY - drag.startY;
     drag.startY = null;
-    setDragOffset(0);
+    moveTrack(trackRef.current, indexRef.current);
     const isPageTurn = event.type === 'pointerup' && Math.abs(offset) > PAGE_TURN_DISTANCE;
-    if (isPageTurn) setPage(index - Math.sign(offset));
+    if (isPageTurn) turnPage(-Math.sign(offset));
   });
 
   useEffect(() => {
@@ -84,7 +76,7 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
     wheel.lastEventMs = timeStamp;
     if (!isNewGesture || deltaY === 0) return;
     wheel.lastTurnMs = timeStamp;
-    setPage(index + Math.sign(deltaY));
+    turnPage(Math.sign(deltaY));
   }
 
   function startDrag(event) {
@@ -98,30 +90,26 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
 
   return (
     <div
-      ref={viewportRef}
       data-testid="pager"
-      style={{
-        flex: 1,
-        minHeight: 0,
-        position: 'relative',
-        overflow: 'clip',
-        touchAction: 'none',
-        userSelect: 'none',
-      }}
+      className="pager"
       onPointerDown={startDrag}
       onClickCapture={suppressClickAfterDrag}
       onWheel={handleWheel}
     >
       <div
-        style={{
-          position: 'absolute',
-          inset: 0,
-          willChange: 'transform',
-          transform: `translateY(calc(${-index * 100}% + ${dragOffset}px))`,
-          transition: dragOffset === 0 ? 'transform 220ms ease-out' : 'none',
-        }}
+        ref={trackRef}
+        className="pager-track"
+        style={{ transform: `translateY(${-initialIndex * 100}%)` }}
       >
-        {pages}
+        {Children.map(children, (page, index) => (
+          <div
+            inert={index !== initialIndex}
+            className="pager-page"
+            style={{ top: `${index * 100}%` }}
+          >
+            {page}
+          </div>
+        ))}
       </div>
     </div>
   );
