@@ -1,4 +1,5 @@
 // The current time on the server's word: the device clock plus the last measured offset.
+import { startTransition, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { DAY_MS, toNepalDate } from '@sarsarti/rules/nepalTime.js';
@@ -18,8 +19,20 @@ const useTick = create(() => ({ nowMs: Date.now() }));
 export const getNowMs = () => Date.now() + useClockOffset.getState().offsetMs;
 export const getToday = () => toNepalDate(getNowMs());
 
-/** Epoch milliseconds, updated every TICK_INTERVAL_MS. */
-export const useNowMs = () => useTick((tick) => tick.nowMs);
+/**
+ * Epoch milliseconds, updated every TICK_INTERVAL_MS. A tick renders every card, so it is applied
+ * as a transition, which a store's own hook cannot do.
+ */
+export function useNowMs() {
+  const [nowMs, setNowMs] = useState(useTick.getState().nowMs);
+  useEffect(() => {
+    const applyTick = (tick) => startTransition(() => setNowMs(tick.nowMs));
+    applyTick(useTick.getState());
+    return useTick.subscribe(applyTick);
+  }, []);
+  return nowMs;
+}
+
 /** Today's YYYY-MM-DD date in Nepal. */
 export const useToday = () => useTick((tick) => toNepalDate(tick.nowMs));
 

@@ -42,8 +42,9 @@ function getOfflineIds(filter) {
 
 async function loadPage(filter, cursor) {
   const page = await cacheStoryList(fetchFeedPage({ ...filter, cursor }));
-  retainFeedStories(page.storyIds);
-  evictUnusedStories();
+  // A page arrives during a swipe, so each of these gets a task of its own.
+  setTimeout(() => retainFeedStories(page.storyIds));
+  setTimeout(evictUnusedStories);
   return page;
 }
 
