@@ -11,6 +11,7 @@ export default function Touchable({ style, onPress, hasHaptics, pressedScale = 0
   const [scale] = useState(() => new Animated.Value(1));
 
   function animateScale(toValue) {
+    if (pressedScale === 1) return;
     if (isMotionReduced()) scale.setValue(toValue);
     else Animated.spring(scale, { toValue, speed: 40, useNativeDriver: USE_NATIVE_DRIVER }).start();
   }

@@ -94,8 +94,8 @@ async function syncBookmarks() {
 
 function changeBookmark(bookmark) {
   queueChanges([bookmark]);
-  // A change that fails stays pending, which Saved shows, and goes with the next sync.
-  if (!isOffline()) syncBookmarks().catch(() => {});
+  // The timer lets the change render first. One that fails stays pending until the next sync.
+  if (!isOffline()) setTimeout(() => syncBookmarks().catch(() => {}));
 }
 
 /** Adds `{ storyId, savedAt }` to the list. Undo passes the original `savedAt` to keep the order. */

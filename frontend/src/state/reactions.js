@@ -1,6 +1,7 @@
 // The member's reaction is shown at once, laid over the cached story until the server answers.
 import { create } from 'zustand';
 import { putReaction } from '../services/api/stories.js';
+import { yieldToEventLoop } from '../utils/eventLoop.js';
 import { getMember, requireMember } from './session.js';
 import { getCachedStory, setCachedStory } from './stories/storyCache.js';
 import { showErrorToast } from './toasts.js';
@@ -23,6 +24,7 @@ function applyReaction({ reactionCounts, myReaction }, type) {
 async function sendPendingReaction(storyId) {
   const memberId = getMember().id;
   try {
+    await yieldToEventLoop();
     let sentType;
     do {
       sentType = getPendingType(storyId);
@@ -30,6 +32,8 @@ async function sendPendingReaction(storyId) {
       if (getMember()?.id !== memberId) return;
       const story = getCachedStory(storyId);
       if (story) setCachedStory(storyId, { ...story, ...reaction });
+      // The query cache notifies in a timer. Until then, the card still has the old story.
+      await yieldToEventLoop();
     } while (getPendingType(storyId) !== sentType);
   } catch (error) {
     if (error.code === 'not_found') setCachedStory(storyId, null);
@@ -45,14 +49,18 @@ function setReaction(storyId, type) {
   if (!isSending) sendPendingReaction(storyId);
 }
 
+function getShownType(storyId) {
+  const pendingType = getPendingType(storyId);
+  return pendingType === undefined ? getCachedStory(storyId)?.myReaction : pendingType;
+}
+
+export function toggleReaction(storyId, type) {
+  const isRemoval = getMember() !== null && type === getShownType(storyId);
+  requireMember(() => setReaction(storyId, isRemoval ? null : type));
+}
+
+/** Returns the `{ reactionCounts, myReaction }` to show for `story`. */
 export function useReaction(story) {
-  const reaction = applyReaction(
-    story,
-    usePendingReactions((pending) => pending[story.id]),
-  );
-  function toggleReaction(type) {
-    const isRemoval = getMember() !== null && type === reaction.myReaction;
-    requireMember(() => setReaction(story.id, isRemoval ? null : type));
-  }
-  return { ...reaction, toggleReaction };
+  const pendingType = usePendingReactions((pending) => pending[story.id]);
+  return applyReaction(story, pendingType);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatNumber } from '@sarsarti/rules/numbers.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
@@ -7,7 +8,7 @@ import ReactionIcon from './ReactionIcon.jsx';
 
 const MIN_ABBREVIATED_COUNT = 10_000;
 
-export default function ReactionButton({ type, count, isSelected, disabled, onPress }) {
+export default memo(function ReactionButton({ type, count, isSelected, disabled, onReact }) {
   const styles = useStyles();
   const { t, language } = useLocale();
   return (
@@ -18,7 +19,7 @@ export default function ReactionButton({ type, count, isSelected, disabled, onPr
       disabled={disabled}
       hasHaptics
       pressedScale={0.82}
-      onPress={onPress}
+      onPress={() => onReact(type)}
       style={[styles.button, isSelected && styles.selected, disabled && styles.disabled]}
     >
       <ReactionIcon type={type} />
@@ -34,7 +35,7 @@ export default function ReactionButton({ type, count, isSelected, disabled, onPr
       </Typography>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, radii, touchSize }) => ({
   button: {

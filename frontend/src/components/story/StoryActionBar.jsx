@@ -35,7 +35,7 @@ export default function StoryActionBar({
           count={reactionCounts[type]}
           isSelected={type === myReaction}
           disabled={!canReact}
-          onPress={() => onReact(type)}
+          onReact={onReact}
         />
       ))}
       {!isExpanded && (
