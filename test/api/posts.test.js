@@ -124,6 +124,27 @@ describe('community posts', () => {
     assert.deepEqual([body.title, body.imageUrls], ['A corrected title', [request.imageUrl]]);
   });
 
+  async function insertRemovedPostWithReaction() {
+    const post = await insertPublishedPost(server, author);
+    await author.put(`/stories/${post.storyId}/reaction`, { type: 'love' }).expect(200);
+    return applyDecision(server, post, 'remove');
+  }
+
+  it('clears the reactions to the earlier content of a resubmitted post', async () => {
+    const post = await insertRemovedPostWithReaction();
+    await author.put(`/posts/${post.id}`, await buildPostRequest(author)).expect(200);
+    await applyDecision(server, post, 'approve');
+    const { body } = await author.get(`/stories/${post.storyId}`);
+    assert.deepEqual([body.reactionCounts.love, body.myReaction], [0, null]);
+  });
+
+  it('keeps the reactions of a restored post', async () => {
+    const post = await insertRemovedPostWithReaction();
+    await applyDecision(server, post, 'restore');
+    const { body } = await author.get(`/stories/${post.storyId}`);
+    assert.deepEqual([body.reactionCounts.love, body.myReaction], [1, 'love']);
+  });
+
   it('does not edit a published post', async () => {
     const post = await insertPublishedPost(server, author);
     await author.put(`/posts/${post.id}`, await buildPostRequest(author)).expect(409);

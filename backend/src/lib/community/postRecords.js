@@ -36,7 +36,10 @@ export async function recordPostEvent(services, post, action) {
   });
 }
 
-/** Publishes a locked post and settles its reports. A restored post keeps its feed position. */
+/**
+ * Publishes a locked post and settles its reports. A restored post keeps its feed position and its
+ * reactions. A resubmitted one loses both, because its content may have changed.
+ */
 export async function publishPost(services, post) {
   const now = services.clock.now();
   const isRestored = post.status === 'published' || post.status === 'removed';
@@ -52,6 +55,7 @@ export async function publishPost(services, post) {
   const story = post.storyId
     ? await updateStoryRecord(services, post.storyId, columns)
     : await insertStoryRecord(services, columns);
+  if (!isRestored) await services.db.reaction.deleteMany({ where: { storyId: story.id } });
   await services.db.post.update({
     where: { id: post.id },
     data: {
