@@ -23,7 +23,7 @@ const en = {
       text: 'Those records move to your account, and we also store:',
       items: [
         'Your e-mail address or phone number, your name and your photo if you add one.',
-        'When you joined and accepted the Terms, your open sessions, and whether the account is suspended.',
+        'When you joined and accepted the Terms, your open sessions and their phones, and whether the account is suspended.',
         'Your reactions, saved stories and blocked accounts.',
         'Your posts, their pictures and the decisions made about them. Location and camera details are removed from pictures.',
         'Your reports, under a scrambled code instead of your name. Neither the author nor a moderator sees who reported.',
@@ -70,7 +70,7 @@ const ne = {
       text: 'ती विवरण तपाईंको खातामा सर्छन्, र हामी यी कुरा पनि राख्छौं:',
       items: [
         'तपाईंको इमेल वा फोन नम्बर, नाम र राख्नुभएको भए फोटो।',
-        'खाता खोलेको र सर्त स्वीकारेको समय, चालु साइन इन, र खाता निलम्बित छ कि छैन।',
+        'खाता खोलेको र सर्त स्वीकारेको समय, चालु साइन इन तथा ती गरिएका फोन, र खाता निलम्बित छ कि छैन।',
         'तपाईंका प्रतिक्रिया, सेभ गरेका समाचार र ब्लक गरेका खाता।',
         'तपाईंका पोस्ट, तिनका तस्बिर र तीबारे भएका निर्णय। तस्बिरबाट लोकेसन र क्यामेराको विवरण हटाइन्छ।',
         'तपाईंका उजुरी, नामको सट्टा गोप्य सङ्केतसहित। उजुरी कसले गर्‍यो भन्ने लेखक वा मोडरेटर कसैले देख्दैनन्।',

@@ -107,4 +107,21 @@ test.describe('voting', () => {
     await expect(page.getByText('Already voted on this phone')).toBeVisible();
     await expect(getResult(page, 'Bus, 100%')).toBeVisible();
   });
+
+  test('signing out offline on a second device offers no second vote', async ({
+    server,
+    openApp,
+  }) => {
+    const member = await server.createUser();
+    const page = await openApp({ member });
+    await expect.poll(() => server.db.device.count()).toBe(1);
+    await goOffline(page);
+    await sendVote(member, poll, 0).expect(200);
+    await signOutThroughApp(page);
+    await goOnline(page);
+
+    await openTab(page, 'Discover');
+    await page.getByRole('button', { name: /^Polls/ }).click();
+    await expect(page.getByText('Already voted on this phone')).toBeVisible();
+  });
 });

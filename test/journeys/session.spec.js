@@ -1,7 +1,11 @@
 import { getReaction, goOffline, goOnline, openTab } from '../support/browser/app.js';
 import { getButton } from '../support/browser/controls.js';
 import { expect, test as baseTest } from '../support/browser/fixtures.js';
-import { openSignInFromProfile, signInThroughApp } from '../support/browser/signIn.js';
+import {
+  openSignInFromProfile,
+  signInThroughApp,
+  signOutThroughApp,
+} from '../support/browser/signIn.js';
 import { insertStory } from '../support/stories.js';
 
 const FIRST_ADDRESS = 'maya@example.com';
@@ -68,6 +72,20 @@ test('sign-out leaves no trace of the member in device storage', async ({ page, 
 
 test('sign-out ends the session on the server', async ({ page, server }) => {
   await pressSignOut(page);
+  await expect.poll(() => server.db.session.count()).toBe(0);
+});
+
+test('an offline sign-out ends the session at the next connection', async ({ server, openApp }) => {
+  const page = await openApp();
+  await openSignInFromProfile(page);
+  await signInThroughApp(page, server, FIRST_ADDRESS);
+  await expect.poll(() => server.db.device.count({ where: { userId: { not: null } } })).toBe(1);
+  await goOffline(page);
+  await signOutThroughApp(page);
+  await page.reload();
+
+  await goOnline(page);
+
   await expect.poll(() => server.db.session.count()).toBe(0);
 });
 

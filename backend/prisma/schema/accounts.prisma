@@ -47,6 +47,8 @@ model Session {
   id        String   @id @default(uuid())
   userId    String
   user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  /// The X-Device-Id of the sign-in, if it is known.
+  deviceId  String?
   expiresAt DateTime @db.Timestamptz(3)
 
   @@index([userId])

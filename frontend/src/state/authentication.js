@@ -34,7 +34,7 @@ export async function switchToGuest() {
 }
 
 export function signOut() {
-  // Sign-out also works offline: the token is discarded, and its session expires on the server.
+  // Sign-out also works offline: the server then ends the session at the next PUT /device.
   postSignOut().catch(() => {});
   return switchToGuest();
 }

@@ -120,4 +120,6 @@ export const notificationsSubject = {
     useCredentials.subscribe(registerDevice);
   },
   sync: () => Promise.all([registerDevice(), refreshSavedInbox()]),
+  // The next registration must be sent, because it tells the server of an offline sign-out.
+  clearMemberData: () => useNotificationSettings.setState({ lastRegistration: null }),
 };

@@ -16,10 +16,10 @@ class InvalidTokenError extends ApiError {
 const computeExpiry = (clock, dayCount) => new Date(clock.now().getTime() + dayCount * DAY_MS);
 
 /** Returns the token of a new session. */
-export async function createSession({ db, clock, secretKey }, user) {
+export async function createSession({ db, clock, secretKey }, user, deviceId = null) {
   const lifetimeDays = user.role === 'member' ? MEMBER_SESSION_DAYS : STAFF_SESSION_DAYS;
   const expiresAt = computeExpiry(clock, lifetimeDays);
-  const session = await db.session.create({ data: { userId: user.id, expiresAt } });
+  const session = await db.session.create({ data: { userId: user.id, deviceId, expiresAt } });
   return jwt.sign({ sid: session.id }, secretKey, { algorithm: 'HS256', noTimestamp: true });
 }
 

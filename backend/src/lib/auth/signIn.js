@@ -4,6 +4,7 @@ import { runInTransaction } from '../transaction.js';
 import { serializeUser } from '../users.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode } from './signInCodes.js';
+import { signOutDevice } from './signOut.js';
 
 /** Verifies the credential, creates the account on first sign-in, and opens a session. */
 export async function signIn(services, { credential, termsAcceptedAt, deviceId }) {
@@ -19,9 +20,11 @@ export async function signIn(services, { credential, termsAcceptedAt, deviceId }
       update: { termsAcceptedAt: acceptedAt },
     });
     if (deviceId) {
+      await signOutDevice(transaction, deviceId);
       await moveGuestCompletions(transaction, { deviceId, userId: user.id });
       await moveGuestVotes(transaction, { deviceId, userId: user.id });
     }
-    return { token: await createSession(transaction, user), user: serializeUser(services, user) };
+    const token = await createSession(transaction, user, deviceId);
+    return { token, user: serializeUser(services, user) };
   });
 }

@@ -1,6 +1,7 @@
 // Device registrations, and push delivery to them through the optional `pushSender` service.
 import { HOUR_MS } from '@sarsarti/rules/nepalTime.js';
 import { LANGUAGES } from '@sarsarti/rules/schemas/common.js';
+import { signOutDevice } from '../auth/signOut.js';
 import { ValidationError } from '../errors.js';
 import { enqueueJob } from '../jobQueue.js';
 import { findVisibleStoriesByIds } from '../stories/visibleStories.js';
@@ -12,8 +13,10 @@ function clearPushTokens(db, tokens) {
   return db.device.updateMany({ where: { pushToken: { in: tokens } }, data: { pushToken: null } });
 }
 
-export async function registerDevice({ db }, { viewer, deviceId, ...fields }) {
+export async function registerDevice(services, { viewer, deviceId, ...fields }) {
+  const { db } = services;
   if (!deviceId) throw new ValidationError({ 'X-Device-Id': 'This header is required.' });
+  if (!viewer) await signOutDevice(services, deviceId);
   // A reinstall can bring the same token under a new device id, which would double every push.
   if (fields.pushToken) await clearPushTokens(db, [fields.pushToken]);
   const columns = { ...fields, userId: viewer?.id ?? null };

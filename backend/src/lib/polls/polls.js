@@ -9,14 +9,20 @@ const { sql } = Prisma;
 
 const buildTodayExpression = ({ clock }) => sql`${toNepalDate(clock.now())}::date`;
 
+// The second condition holds from an offline sign-out until signOutDevice runs.
+function buildDeviceVotedCondition(deviceId) {
+  return sql`
+    EXISTS (SELECT FROM "VotingDevice" WHERE "pollId" = poll.id AND "deviceId" = ${deviceId})
+    OR EXISTS (SELECT FROM "Vote" WHERE "pollId" = poll.id
+      AND "userId" = (SELECT "userId" FROM "Device" WHERE id = ${deviceId}))`;
+}
+
 // A member votes as an account on any device. A guest votes as the device.
 function buildVoterColumns({ viewer = null, deviceId = null }) {
   const ownerFilter = viewer ? sql`"userId" = ${viewer.id}` : sql`"deviceId" = ${deviceId}`;
-  const guestDeviceId = viewer ? null : deviceId;
   return sql`
     (SELECT "optionId" FROM "Vote" WHERE "pollId" = poll.id AND ${ownerFilter}) AS "myOptionId",
-    EXISTS (SELECT FROM "VotingDevice" WHERE "pollId" = poll.id AND "deviceId" = ${guestDeviceId})
-      AS "hasDeviceVoted"`;
+    ${deviceId && !viewer ? buildDeviceVotedCondition(deviceId) : sql`FALSE`} AS "hasDeviceVoted"`;
 }
 
 function findPollRows({ db }, { voter = {}, where }) {
