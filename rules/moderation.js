@@ -1,5 +1,8 @@
 // Which decisions a post is open to, and the standard reasons that its author is given.
 
+/** How long a suspension outlives its deleted account. The Privacy Policy states this period. */
+export const SUSPENSION_RETENTION_DAYS = 365;
+
 export const STATUS_BY_DECISION = {
   approve: 'published',
   reject: 'rejected',

@@ -43,7 +43,7 @@ const en = {
     },
     {
       heading: 'Deleting your account',
-      text: 'We keep your data until you delete your account, in Settings or on our website. You are signed out everywhere and your posts are hidden at once. Your account, posts, pictures, reactions, saved stories, votes, streak and blocks are erased within 30 days. Reports that you made stay, without your notes or anything that leads back to you. So does the fact that a phone voted in a poll, without the choice. To get a copy of your data, or to have a guest’s records erased, write to us.',
+      text: 'We keep your data until you delete your account, in Settings or on our website. You are signed out everywhere and your posts are hidden at once. Your account, posts, pictures, reactions, saved stories, votes, streak and blocks are erased within 30 days. Reports that you made stay, without your notes or anything that leads back to you. So does the fact that a phone voted in a poll, without the choice. If your account is suspended when you delete it, we keep a scrambled form of your e-mail address or phone number for one year, only so that a new account with it starts suspended too. To get a copy of your data, or to have a guest’s records erased, write to us.',
     },
   ],
 };
@@ -90,7 +90,7 @@ const ne = {
     },
     {
       heading: 'खाता मेटाउँदा',
-      text: 'तपाईंले सेटिङ वा हाम्रो वेबसाइटबाट खाता नमेटाएसम्म हामी तपाईंको विवरण राख्छौं। मेटाउनासाथ सबै फोनबाट साइन आउट हुन्छ र तपाईंका पोस्ट देखिन छाड्छन्। खाता, पोस्ट, तस्बिर, प्रतिक्रिया, सेभ गरेका समाचार, मत, लगातार पढेका दिन र ब्लक ३० दिनभित्र मेटिन्छन्। तपाईंले गरेका उजुरी भने तपाईंको टिप्पणी र पहिचानबिना रहन्छन्। कुन फोनबाट मत खसेको थियो भन्ने पनि रहन्छ, के रोजिएको थियो भन्ने रहँदैन। आफ्नो विवरणको प्रति लिन वा साइन इन नगरी बनेका अभिलेख मेटाउन हामीलाई लेख्नुहोस्।',
+      text: 'तपाईंले सेटिङ वा हाम्रो वेबसाइटबाट खाता नमेटाएसम्म हामी तपाईंको विवरण राख्छौं। मेटाउनासाथ सबै फोनबाट साइन आउट हुन्छ र तपाईंका पोस्ट देखिन छाड्छन्। खाता, पोस्ट, तस्बिर, प्रतिक्रिया, सेभ गरेका समाचार, मत, लगातार पढेका दिन र ब्लक ३० दिनभित्र मेटिन्छन्। तपाईंले गरेका उजुरी भने तपाईंको टिप्पणी र पहिचानबिना रहन्छन्। कुन फोनबाट मत खसेको थियो भन्ने पनि रहन्छ, के रोजिएको थियो भन्ने रहँदैन। निलम्बित खाता मेटाउनुभयो भने, उही इमेल वा फोन नम्बरबाट खोलिने नयाँ खाता पनि निलम्बित रहोस् भनेर मात्र हामी त्यसको गोप्य सङ्केत एक वर्षसम्म राख्छौं। आफ्नो विवरणको प्रति लिन वा साइन इन नगरी बनेका अभिलेख मेटाउन हामीलाई लेख्नुहोस्।',
     },
   ],
 };

@@ -60,3 +60,9 @@ model SignInCode {
   attemptCount Int
   expiresAt    DateTime @db.Timestamptz(3)
 }
+
+/// The keyed hash of an address whose account was deleted while suspended.
+model SuspendedAddress {
+  addressHash String   @id
+  expiresAt   DateTime @db.Timestamptz(3)
+}

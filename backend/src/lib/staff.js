@@ -1,4 +1,5 @@
 import { STAFF_ROLES } from '@sarsarti/rules/roles.js';
+import { isSuspendedAddress } from './accounts/suspendedAddresses.js';
 import { recordAudit } from './audit.js';
 import { applyStaffSessionLifetime } from './auth/sessions.js';
 import { ConflictError, NotFoundError } from './errors.js';
@@ -32,6 +33,11 @@ export function assignRole(services, { address, role, actor }) {
     const existingUser = await transaction.db.user.findUnique({ where: { address } });
     if (existingUser?.status === 'suspended' && role !== 'member') {
       throw createAddressConflict('member_suspended', 'Reinstate this suspended member first.');
+    }
+    if (await isSuspendedAddress(transaction, address)) {
+      const message =
+        'This address is suspended. Ask its owner to sign in to the app, then reinstate them.';
+      throw createAddressConflict('member_suspended', message);
     }
     if (existingUser && role !== 'admin') await assertNotLastAdmin(transaction, existingUser.id);
 

@@ -4,6 +4,7 @@ import { NotFoundError } from '../errors.js';
 import { enqueueJob } from '../jobQueue.js';
 import { assertNotLastAdmin } from '../staff.js';
 import { runInTransaction } from '../transaction.js';
+import { addSuspendedAddress } from './suspendedAddresses.js';
 
 export const ERASE_ACCOUNT_JOB = 'eraseAccount';
 
@@ -12,6 +13,8 @@ export function deleteAccount(services, userId) {
   return runInTransaction(services, async (transaction) => {
     const { db, clock } = transaction;
     await assertNotLastAdmin(transaction, userId);
+    const user = await db.user.findUnique({ where: { id: userId, deletedAt: null } });
+    if (user?.status === 'suspended') await addSuspendedAddress(transaction, user.address);
     await db.session.deleteMany({ where: { userId } });
     await db.user.updateMany({
       where: { id: userId },

@@ -1,7 +1,9 @@
+import { deleteSuspendedAddress } from '../accounts/suspendedAddresses.js';
+import { setMemberStatus } from '../community/members.js';
 import { moveGuestCompletions } from '../packs/guestCompletions.js';
 import { moveGuestVotes } from '../polls/guestVotes.js';
 import { runInTransaction } from '../transaction.js';
-import { serializeUser } from '../users.js';
+import { getUser } from '../users.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode } from './signInCodes.js';
 import { signOutDevice } from './signOut.js';
@@ -19,12 +21,16 @@ export async function signIn(services, { credential, termsAcceptedAt, deviceId }
       create: { address: credential.address, termsAcceptedAt: acceptedAt, createdAt: now },
       update: { termsAcceptedAt: acceptedAt },
     });
+    const wasSuspended = await deleteSuspendedAddress(transaction, credential.address);
+    if (wasSuspended) {
+      await setMemberStatus(transaction, { actor: null, id: user.id, status: 'suspended' });
+    }
     if (deviceId) {
       await signOutDevice(transaction, deviceId);
       await moveGuestCompletions(transaction, { deviceId, userId: user.id });
       await moveGuestVotes(transaction, { deviceId, userId: user.id });
     }
     const token = await createSession(transaction, user, deviceId);
-    return { token, user: serializeUser(services, user) };
+    return { token, user: await getUser(transaction, user.id) };
   });
 }

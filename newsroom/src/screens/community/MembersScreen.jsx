@@ -66,8 +66,8 @@ export default function MembersScreen() {
       <Group>
         <TextInput
           type="search"
-          aria-label="Search by name"
-          placeholder="Search by name"
+          aria-label="Search by name or account ID"
+          placeholder="Search by name or account ID"
           maxLength={MAX_MEMBER_QUERY_LENGTH}
           leftSection={<Icon path={mdiMagnify} />}
           w={320}
