@@ -16,7 +16,10 @@ class RequestError extends Error {
 
 let hooks;
 
-/** `newHooks`: getDeviceId, getToken, onTokenRejected, onReachabilityChange, onServerTime. */
+/**
+ * `newHooks`: getDeviceId, getToken, onTokenRejected, onAccountSuspended, onReachabilityChange,
+ * onServerTime.
+ */
 export function configureHttpClient(newHooks) {
   hooks = newHooks;
 }
@@ -62,6 +65,9 @@ export async function sendRequest(method, path, { query, body, headers, ...optio
     if (response.headers.date) hooks.onServerTime(Date.parse(response.headers.date));
     return data;
   }
-  if (data.error?.code === 'invalid_token' && token === hooks.getToken()) hooks.onTokenRejected();
+  if (token === hooks.getToken()) {
+    if (data.error?.code === 'invalid_token') hooks.onTokenRejected();
+    if (data.error?.code === 'account_suspended') hooks.onAccountSuspended();
+  }
   throw new RequestError({ status, code: 'unknown', ...data.error });
 }

@@ -6,7 +6,12 @@ import { openSocket } from '../services/liveSocket.js';
 import { recordServerTime, updateTick } from './clock.js';
 import { isOffline, selectIsOffline, setServerReachable, useConnectivity } from './connectivity.js';
 import { restorePersistedQueries } from './queryClient.js';
-import { handleRejectedToken, loadCredentials, useCredentials } from './session.js';
+import {
+  handleRejectedToken,
+  loadCredentials,
+  markMemberSuspended,
+  useCredentials,
+} from './session.js';
 import { subjects } from './subjects.js';
 
 /** A subject whose sync fails keeps its state and tries again on the next call. */
@@ -37,6 +42,7 @@ export async function startState() {
     getDeviceId: () => useCredentials.getState().deviceId,
     getToken: () => useCredentials.getState().token,
     onTokenRejected: handleRejectedToken,
+    onAccountSuspended: markMemberSuspended,
     onReachabilityChange: setServerReachable,
     onServerTime: recordServerTime,
   });

@@ -13,8 +13,8 @@ import { queryClient } from './queryClient.js';
 import { retainStories } from './stories/offlineStories.js';
 import { cacheStoryList } from './stories/storyCache.js';
 
-// The server answers with these when a completion is too late or names no pack.
-const PERMANENT_ERROR_CODES = ['invalid_input', 'not_found'];
+// The completion is too late, names no pack, or comes from a suspended member.
+const PERMANENT_ERROR_CODES = ['invalid_input', 'not_found', 'account_suspended'];
 // The device can reach midnight a few seconds before the server does.
 const OUTDATED_PACK_RETRY_MS = 5000;
 

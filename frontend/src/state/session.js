@@ -25,6 +25,8 @@ export function useMember() {
   return useStoredUser((stored) => (hasToken ? stored.user : null));
 }
 
+export const useIsSuspended = () => useMember()?.status === 'suspended';
+
 /** Whether the device holds the data of a member who has no valid token. */
 export function isSessionExpired() {
   return useStoredUser.getState().user !== null && getMember() === null;
@@ -50,6 +52,10 @@ export async function storeSession({ token, user }) {
 /** Ignores a late response about a member who has since signed out. */
 export function updateStoredUser(user) {
   if (getMember()?.id === user.id) useStoredUser.setState({ user });
+}
+
+export function markMemberSuspended() {
+  updateStoredUser({ ...getMember(), status: 'suspended' });
 }
 
 function clearToken() {

@@ -9,6 +9,7 @@ export default {
     unnamed: 'New member',
     suspended:
       'Your account is suspended. You can still read, but not react, vote or post. To appeal, contact the publisher from Settings.',
+    accountId: 'Give this account ID in your appeal',
     startStreak: 'Start a streak',
     startStreakHint: 'Finish today’s pack to light the flame.',
     settings: 'Settings',
@@ -42,6 +43,7 @@ export default {
     unnamed: 'नयाँ सदस्य',
     suspended:
       'तपाईंको खाता निलम्बित छ। पढ्न सक्नुहुन्छ, तर प्रतिक्रिया, मत र पोस्ट बन्द छन्। पुनर्विचारका लागि सेटिङबाट प्रकाशकलाई सम्पर्क गर्नुहोस्।',
+    accountId: 'सम्पर्क गर्दा यो खाता आईडी दिनुहोस्',
     startStreak: 'दिनहुँ पढ्न थाल्नुहोस्',
     startStreakHint: 'आजको प्याक सकेपछि गन्ती सुरु हुन्छ।',
     settings: 'सेटिङ',

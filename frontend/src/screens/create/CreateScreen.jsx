@@ -7,7 +7,7 @@ import StepIndicator from '../../components/post/StepIndicator.jsx';
 import StatusMessage from '../../components/StatusMessage.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { hasContent, openDraft, useDraftStore } from '../../state/postDrafts.js';
-import { useMember } from '../../state/session.js';
+import { useIsSuspended } from '../../state/session.js';
 import MemberGate from '../shared/MemberGate.jsx';
 import Screen from '../shared/Screen.jsx';
 
@@ -20,7 +20,7 @@ function TypeOption({ type }) {
 
 export default function CreateScreen({ navigation }) {
   const { t } = useLocale();
-  const isSuspended = useMember()?.status === 'suspended';
+  const isSuspended = useIsSuspended();
   return (
     <Screen title={t('community.createTitle')} isScrollable>
       <MemberGate message={t('community.invitation')}>

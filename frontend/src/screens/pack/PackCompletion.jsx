@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import ActionButton from '../../components/ActionButton.jsx';
 import Icon from '../../components/Icon.jsx';
+import Notice from '../../components/Notice.jsx';
 import Typography from '../../components/Typography.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useToday } from '../../state/clock.js';
 import { useStreak } from '../../state/pack.js';
+import { useIsSuspended } from '../../state/session.js';
 import { createStyleHook } from '../../theme/theme.js';
 import StreakWeek from './StreakWeek.jsx';
 
@@ -16,9 +18,11 @@ export default function PackCompletion({ date }) {
   const { t } = useLocale();
   const today = useToday();
   const { current, best, completedDates } = useStreak();
+  const isSuspended = useIsSuspended();
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
+      {isSuspended && <Notice tone="warning">{t('pack.suspended')}</Notice>}
       <View style={styles.summary}>
         <View style={styles.flame}>
           <View style={[styles.halo, styles.outerHalo]} />
@@ -40,11 +44,13 @@ export default function PackCompletion({ date }) {
         label={t('home.backToFeed')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
-      <ActionButton
-        variant="secondary"
-        label={t('pack.openPoll')}
-        onPress={() => navigation.replace('Polls')}
-      />
+      {!isSuspended && (
+        <ActionButton
+          variant="secondary"
+          label={t('pack.openPoll')}
+          onPress={() => navigation.replace('Polls')}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -8,6 +8,24 @@ import { useLocale } from '../../i18n/useLocale.js';
 import { createStyleHook } from '../../theme/theme.js';
 import EditProfileSheet from './EditProfileSheet.jsx';
 
+// Moderators see no addresses, and an account that starts suspended has no name to search for.
+function SuspensionNotice({ memberId }) {
+  const { t } = useLocale();
+  return (
+    <>
+      <Notice tone="warning">{t('profile.suspended')}</Notice>
+      <View>
+        <Typography variant="caption" color="muted">
+          {t('profile.accountId')}
+        </Typography>
+        <Typography variant="captionStrong" selectable>
+          {memberId}
+        </Typography>
+      </View>
+    </>
+  );
+}
+
 export default function MemberCard({ member }) {
   const styles = useStyles();
   const { t } = useLocale();
@@ -36,7 +54,7 @@ export default function MemberCard({ member }) {
           />
         )}
       </View>
-      {isSuspended && <Notice tone="warning">{t('profile.suspended')}</Notice>}
+      {isSuspended && <SuspensionNotice memberId={member.id} />}
       {isEditing && <EditProfileSheet member={member} onClose={() => setIsEditing(false)} />}
     </>
   );

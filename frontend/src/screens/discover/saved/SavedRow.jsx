@@ -22,7 +22,7 @@ const SYNC_MARKS = {
 function SyncMark({ isSynced }) {
   const styles = useStyles();
   const { t } = useLocale();
-  const unsyncedStatus = useMember() ? 'waitingToSync' : 'onThisPhone';
+  const unsyncedStatus = useMember()?.status === 'active' ? 'waitingToSync' : 'onThisPhone';
   const status = isSynced ? 'synced' : unsyncedStatus;
   const { icon, color } = SYNC_MARKS[status];
   return (

@@ -36,6 +36,13 @@ function ListHeader({ bookmarkCount }) {
       </Panel>
     );
   }
+  if (member.status === 'suspended') {
+    return (
+      <Notice tone="warning" style={styles.header}>
+        {t('saved.suspended')}
+      </Notice>
+    );
+  }
   // Two merged lists can exceed the limit. The excess stays on the device until there is room.
   if (bookmarkCount <= MAX_BOOKMARK_COUNT) return null;
   return (
