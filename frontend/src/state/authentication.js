@@ -8,12 +8,16 @@ import {
 } from '../services/api/account.js';
 import { syncSubjects } from './lifecycle.js';
 import { queryClient } from './queryClient.js';
-import { clearSession, storeSession, useStoredUser } from './session.js';
+import { clearSession, isSessionExpired, storeSession, useStoredUser } from './session.js';
 import { subjects } from './subjects.js';
 
-export const hasUnsentChanges = () => subjects.some((subject) => subject.hasUnsentChanges?.());
+const hasUnsentChanges = () => subjects.some((subject) => subject.hasUnsentChanges?.());
 
 async function clearMemberData() {
+  if (isSessionExpired()) {
+    const { user } = useStoredUser.getState();
+    subjects.forEach((subject) => subject.stashUnsentChanges?.(user.id));
+  }
   // Subjects are called while the member is still current, and one failure does not stop the rest.
   const cleanups = subjects.map(async (subject) => subject.clearMemberData?.());
   clearSession();
@@ -52,6 +56,9 @@ async function signIn({ credential, termsAcceptedAt }) {
   const previousUser = useStoredUser.getState().user;
   if (previousUser && previousUser.id !== session.user.id) await clearMemberData();
   await storeSession(session);
+  await Promise.allSettled(
+    subjects.map((subject) => subject.restoreUnsentChanges?.(session.user.id)),
+  );
   reloadServerData();
 }
 

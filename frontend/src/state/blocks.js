@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { blockedAccountSchema } from '@sarsarti/rules/schemas/report.js';
 import { deleteBlock, fetchBlocks, putBlock } from '../services/api/blocks.js';
+import { createMemberStash } from './memberStash.js';
 import { createPersistedStore } from './persistedStore.js';
 import { getMember } from './session.js';
 import { showErrorToast } from './toasts.js';
@@ -17,6 +18,7 @@ const useBlocks = createPersistedStore(
   'blocks',
   z.object({ accounts: z.array(storedAccountSchema).catch([]) }),
 );
+const blockStash = createMemberStash('blockStash', z.array(storedAccountSchema));
 
 const getUnsentAccounts = () => useBlocks.getState().accounts.filter(({ isUnsent }) => isUnsent);
 const omitAccount = (accounts, id) => accounts.filter((account) => account.id !== id);
@@ -86,8 +88,15 @@ export function useBlockedAccounts() {
 }
 
 export const blocksSubject = {
-  stores: [useBlocks],
+  stores: [useBlocks, blockStash.store],
   sync: syncBlocks,
   hasUnsentChanges: () => getUnsentAccounts().length > 0,
   clearMemberData: () => useBlocks.setState({ accounts: [] }),
+  stashUnsentChanges(userId) {
+    if (getUnsentAccounts().length > 0) blockStash.putValue(userId, getUnsentAccounts());
+  },
+  restoreUnsentChanges(userId) {
+    const accounts = blockStash.takeValue(userId);
+    if (accounts) useBlocks.setState({ accounts });
+  },
 };

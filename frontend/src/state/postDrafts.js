@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { POST_TYPES } from '@sarsarti/rules/schemas/story.js';
 import { platform } from '../services/platform.js';
+import { createMemberStash } from './memberStash.js';
 import { createPersistedStore } from './persistedStore.js';
 import { pickPhoto } from './photos.js';
 
@@ -20,6 +21,7 @@ export const useDraftStore = createPersistedStore(
   'postDrafts',
   z.object({ drafts: z.record(z.string(), draftSchema).catch({}) }),
 );
+export const draftStash = createMemberStash('draftStash', z.record(z.string(), draftSchema));
 
 const generateKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
@@ -29,6 +31,8 @@ export const useDraft = (key) => useDraftStore((store) => store.drafts[key]);
 export function hasContent(draft) {
   return Boolean(draft) && [draft.imageUrl, ...Object.values(draft.fields)].some(Boolean);
 }
+
+export const hasAnyDraftContent = () => Object.values(getDrafts()).some(hasContent);
 
 function setDraft(key, draft) {
   useDraftStore.setState({ drafts: { ...getDrafts(), [key]: draft } });
@@ -92,4 +96,18 @@ export async function resolveDraftPhotos() {
   for (const [key, { photoFileName }] of Object.entries(getDrafts())) {
     if (photoFileName) await attachPhoto(key, photoFileName);
   }
+}
+
+/** The drafts' photo files stay on the device. */
+export function stashDrafts(userId) {
+  if (!hasAnyDraftContent()) return;
+  draftStash.putValue(userId, getDrafts());
+  useDraftStore.setState({ drafts: {} });
+}
+
+export async function restoreDrafts(userId) {
+  const drafts = draftStash.takeValue(userId);
+  if (!drafts) return;
+  useDraftStore.setState({ drafts });
+  await resolveDraftPhotos();
 }

@@ -13,9 +13,12 @@ import {
 import { uploadPhoto } from './photos.js';
 import {
   discardDraft,
+  draftStash,
   getDrafts,
-  hasContent,
+  hasAnyDraftContent,
   resolveDraftPhotos,
+  restoreDrafts,
+  stashDrafts,
   useDraftStore,
 } from './postDrafts.js';
 import { queryClient } from './queryClient.js';
@@ -126,9 +129,11 @@ export function useReportPost() {
 }
 
 export const postsSubject = {
-  stores: [useDraftStore],
+  stores: [useDraftStore, draftStash.store],
   start: resolveDraftPhotos,
-  hasUnsentChanges: () => Object.values(getDrafts()).some(hasContent),
+  hasUnsentChanges: hasAnyDraftContent,
+  stashUnsentChanges: stashDrafts,
+  restoreUnsentChanges: restoreDrafts,
   clearMemberData() {
     Object.keys(getDrafts()).forEach(discardDraft);
     queryClient.removeQueries({ queryKey: ['posts'] });

@@ -8,6 +8,8 @@
  * - `hasUnsentChanges()`: whether signing out now would lose the member's work.
  * - `clearMemberData()`: removes the member's data from the device. It is called just before the
  *   session is cleared; `getMember()` is already null if the token was rejected.
+ * - `stashUnsentChanges(userId)`: runs before `clearMemberData` if the token was rejected.
+ * - `restoreUnsentChanges(userId)`: runs after sign-in, before `sync`.
  *
  * The list is explicit because Metro loads modules lazily, so a module cannot register itself.
  */

@@ -3,8 +3,6 @@ export default {
     signIn: 'Sign in',
     introduction: 'React to stories, publish posts and keep your saved stories on all your phones.',
     sessionExpired: 'Your session has ended. Sign in again to carry on where you left off.',
-    otherAccountWarning:
-      'This phone has a draft or unsent changes. Signing in to a different account discards them.',
     method: 'Sign in by',
     email: {
       name: 'E-mail',
@@ -36,12 +34,6 @@ export default {
     name: 'Your name',
     nameHint: 'Shown on the posts you publish.',
     continue: 'Continue',
-    guestSwitch: {
-      title: 'Continue as a guest?',
-      message:
-        'This phone has a draft or changes that have not reached your account. Sign in again to keep them.',
-      confirm: 'Discard and continue',
-    },
     errors: {
       invalid_code: 'That code is wrong or has expired. Try again, or ask for a new one.',
       code_not_sent: 'The code could not be sent. Please try again in a moment.',
@@ -51,8 +43,6 @@ export default {
     signIn: 'साइन इन',
     introduction: 'प्रतिक्रिया दिनुहोस्, पोस्ट गर्नुहोस् र सेभ गरेका समाचार जुनसुकै फोनमा पाउनुहोस्।',
     sessionExpired: 'साइन इनको अवधि सकियो। छाडेकै ठाउँबाट अघि बढ्न फेरि साइन इन गर्नुहोस्।',
-    otherAccountWarning:
-      'यो फोनमा ड्राफ्ट वा पठाउन बाँकी परिवर्तन छन्। अर्कै खातामा साइन इन गरे ती मेटिन्छन्।',
     method: 'साइन इन गर्ने तरिका',
     email: {
       name: 'इमेल',
@@ -84,12 +74,6 @@ export default {
     name: 'तपाईंको नाम',
     nameHint: 'तपाईंले प्रकाशन गर्ने पोस्टमा देखिन्छ।',
     continue: 'अघि बढ्नुहोस्',
-    guestSwitch: {
-      title: 'साइन इन नगरी अघि बढ्ने?',
-      message:
-        'यो फोनमा तपाईंको खातामा नपुगेका ड्राफ्ट वा परिवर्तन छन्। तिनलाई जोगाउन फेरि साइन इन गर्नुहोस्।',
-      confirm: 'हटाएर अघि बढ्नुहोस्',
-    },
     errors: {
       invalid_code: 'कोड मिलेन वा यसको समय सकियो। फेरि लेख्नुहोस् वा नयाँ कोड माग्नुहोस्।',
       code_not_sent: 'कोड पठाउन सकिएन। एकछिनपछि फेरि प्रयास गर्नुहोस्।',

@@ -7,9 +7,8 @@ import ActionButton from '../../components/ActionButton.jsx';
 import CheckboxRow from '../../components/form/CheckboxRow.jsx';
 import FormField from '../../components/form/FormField.jsx';
 import SegmentedChoice from '../../components/form/SegmentedChoice.jsx';
-import Notice from '../../components/Notice.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
-import { hasUnsentChanges, useSendCode } from '../../state/authentication.js';
+import { useSendCode } from '../../state/authentication.js';
 import { useServerConfig } from '../../state/serverConfig.js';
 import { isSessionExpired } from '../../state/session.js';
 import SignInStep from './SignInStep.jsx';
@@ -69,9 +68,6 @@ export default function AddressStep({
         </>
       }
     >
-      {isSessionExpired() && hasUnsentChanges() && (
-        <Notice tone="warning">{t('auth.otherAccountWarning')}</Notice>
-      )}
       {isPhoneAvailable && (
         <SegmentedChoice
           label={t('auth.method')}
