@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlatformContext } from './src/components/PlatformContext.js';
 import RootNavigator from './src/navigation/RootNavigator.jsx';
+import OfflineAnnouncer from './src/screens/shared/OfflineAnnouncer.jsx';
 import ToastHost from './src/screens/shared/ToastHost.jsx';
 import { installPlatform } from './src/services/platform.js';
 import { startState } from './src/state/lifecycle.js';
@@ -34,6 +35,7 @@ export function createApp(services) {
               <ThemeRoot preference={themePreference}>
                 <RootNavigator />
                 <ToastHost />
+                <OfflineAnnouncer />
               </ThemeRoot>
             </SafeAreaProvider>
           </GestureHandlerRootView>

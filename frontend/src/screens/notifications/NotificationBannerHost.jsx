@@ -8,6 +8,7 @@ import NotificationRow from '../../components/NotificationRow.jsx';
 import { useLocale } from '../../i18n/useLocale.js';
 import { dismissIncomingMessage, useIncomingMessage } from '../../state/notifications.js';
 import { createStyleHook } from '../../theme/theme.js';
+import { useIosLiveRegion } from '../../utils/useAnnouncement.js';
 import { openNotification } from './openNotification.js';
 
 const BANNER_DURATION_MS = 10_000;
@@ -19,10 +20,12 @@ function openMessage(navigation, message) {
 
 export default function NotificationBannerHost() {
   const styles = useStyles();
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const message = useIncomingMessage((state) => state.message);
+  const bannerText = message && !message.wasOpened ? message.notification.text[language] : null;
+  useIosLiveRegion([bannerText?.title, bannerText?.body]);
 
   useEffect(() => {
     if (message?.wasOpened) openMessage(navigation, message);
@@ -30,7 +33,7 @@ export default function NotificationBannerHost() {
     return () => clearTimeout(timer);
   }, [message, navigation]);
 
-  if (!message || message.wasOpened) return null;
+  if (!bannerText) return null;
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, { top: insets.top + 6 }]}>
       <NotificationRow

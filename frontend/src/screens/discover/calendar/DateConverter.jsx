@@ -18,6 +18,7 @@ import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { useBsCorrections } from '../../../state/calendar.js';
 import { createStyleHook } from '../../../theme/theme.js';
+import { useIosLiveRegion } from '../../../utils/useAnnouncement.js';
 import { describeCalendarRange } from './calendarLabels.js';
 import ProvisionalNotice from './ProvisionalNotice.jsx';
 
@@ -45,14 +46,17 @@ function ConvertedDate({ result: { adDate, bsDate }, calendar }) {
   const styles = useStyles();
   const { language } = useLocale();
   const texts = { ad: formatAdDate(adDate, language), bs: formatBsDate(bsDate, language) };
+  const weekday = formatWeekday(adDate, language);
+  const convertedText = calendar === 'bs' ? texts.ad : texts.bs;
+  useIosLiveRegion([weekday, convertedText]);
   return (
     <>
       <View role="status" aria-live="polite" style={styles.result}>
         <Typography variant="caption" color="secondary">
-          {formatWeekday(adDate, language)}, {texts[calendar]}
+          {weekday}, {texts[calendar]}
         </Typography>
         <Typography variant="title" align="center" color="accent">
-          {calendar === 'bs' ? texts.ad : texts.bs}
+          {convertedText}
         </Typography>
       </View>
       <ProvisionalNotice year={bsDate.year} />

@@ -10,6 +10,7 @@ import { formatTithi } from '@sarsarti/rules/tithi.js';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook } from '../../../theme/theme.js';
+import { useIosLiveRegion } from '../../../utils/useAnnouncement.js';
 
 /** `status` comes from useCalendarMonth. A day whose events are unknown never says it has none. */
 export default function DayDetails({ day, status }) {
@@ -19,10 +20,21 @@ export default function DayDetails({ day, status }) {
   const emptyText = { loaded: t('calendar.noEvents'), unpublished: t('calendar.unpublished') }[
     status
   ];
+  const dateText = `${formatWeekday(day.adDate, language)}, ${bsDate} · ${formatAdDate(day.adDate, 'en')}`;
+  const isEmpty = !day.isHoliday && day.events.length === 0;
+  const tithiText = day.tithi !== null && formatTithi(day.tithi, language);
+  useIosLiveRegion([
+    dateText,
+    ...day.events.map((event) => getEventName(event, language)),
+    day.events.some((event) => event.isHoliday) && t('calendar.publicHoliday'),
+    day.isWeeklyDayOff && t('calendar.weeklyDayOff'),
+    isEmpty && emptyText,
+    tithiText,
+  ]);
   return (
     <View testID="day-details" aria-live="polite" style={styles.panel}>
       <Typography variant="caption" color="muted">
-        {`${formatWeekday(day.adDate, language)}, ${bsDate} · ${formatAdDate(day.adDate, 'en')}`}
+        {dateText}
       </Typography>
       {day.events.map((event) => (
         <View key={event.id}>
@@ -39,12 +51,10 @@ export default function DayDetails({ day, status }) {
           {t('calendar.weeklyDayOff')}
         </Typography>
       )}
-      {emptyText && !day.isHoliday && day.events.length === 0 && (
-        <Typography variant="label">{emptyText}</Typography>
-      )}
-      {day.tithi !== null && (
+      {isEmpty && emptyText && <Typography variant="label">{emptyText}</Typography>}
+      {tithiText && (
         <Typography variant="label" color="secondary">
-          {formatTithi(day.tithi, language)}
+          {tithiText}
         </Typography>
       )}
     </View>

@@ -6,6 +6,7 @@ import Panel from '../../../components/Panel.jsx';
 import Typography from '../../../components/Typography.jsx';
 import { useLocale } from '../../../i18n/useLocale.js';
 import { createStyleHook, useAppTheme } from '../../../theme/theme.js';
+import { useIosLiveRegion } from '../../../utils/useAnnouncement.js';
 
 const RING_SIZE = 128;
 const RING = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: 58, strokeWidth: 10, fill: 'none' };
@@ -40,14 +41,18 @@ function ScoreRing({ score }) {
 export default function CompatibilityResult({ compatibility }) {
   const styles = useStyles();
   const { t, language } = useLocale();
+  const { score } = compatibility;
+  const verdict = t(`horoscope.verdicts.${getVerdict(score)}`);
+  const note = getNote(compatibility, language);
+  useIosLiveRegion([t('horoscope.score', { score }), verdict, note]);
   return (
     <Panel aria-live="polite" style={styles.panel}>
-      <ScoreRing score={compatibility.score} />
+      <ScoreRing score={score} />
       <Typography variant="subtitle" align="center">
-        {t(`horoscope.verdicts.${getVerdict(compatibility.score)}`)}
+        {verdict}
       </Typography>
       <Typography color="secondary" align="center">
-        {getNote(compatibility, language)}
+        {note}
       </Typography>
       <Typography variant="caption" color="muted" align="center">
         {t('horoscope.basis')}
