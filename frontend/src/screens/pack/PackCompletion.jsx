@@ -22,7 +22,9 @@ export default function PackCompletion({ date }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {isSuspended && <Notice tone="warning">{t('pack.suspended')}</Notice>}
+      {isSuspended && !completedDates.includes(date) && (
+        <Notice tone="warning">{t('pack.suspended')}</Notice>
+      )}
       <View style={styles.summary}>
         <View style={styles.flame}>
           <View style={[styles.halo, styles.outerHalo]} />
