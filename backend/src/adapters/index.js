@@ -1,4 +1,5 @@
 import { createSecretKey } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { FeedCache } from '../lib/stories/feedCache.js';
 import { systemClock } from './clock.js';
 import { connectDatabase } from './database.js';
@@ -8,6 +9,8 @@ import { createLogger } from './logger.js';
 import { createMailer } from './mailer.js';
 import { createMediaStore } from './mediaStore.js';
 import { createRateLimiter } from './rateLimiter.js';
+
+const MAX_CACHED_TOKENS = 10_000;
 
 /**
  * Builds the `services` object that routes, jobs and lib functions receive. `overrides` replaces
@@ -31,6 +34,7 @@ export function createAdapters(settings, overrides = {}) {
     databaseListener,
     feedCache: new FeedCache(databaseListener),
     secretKey: createSecretKey(settings.appSecret, 'utf8'),
+    sessionIdsByToken: new LRUCache({ max: MAX_CACHED_TOKENS }),
     fetcher: createFetcher(settings),
     mailer: createMailer(settings),
     mediaStore: createMediaStore(settings),

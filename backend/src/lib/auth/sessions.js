@@ -32,12 +32,19 @@ export async function applyStaffSessionLifetime({ db, clock }, userId) {
   });
 }
 
-function readSessionId({ secretKey }, token) {
+function verifyToken({ secretKey }, token) {
   try {
-    return jwt.verify(token, secretKey, { algorithms: ['HS256'] }).sid;
+    return jwt.verify(token, secretKey, { algorithms: ['HS256'] });
   } catch {
     throw new InvalidTokenError();
   }
+}
+
+// Only the signature check is cached. The session is still read on every request.
+function readSessionId(services, token) {
+  const { sessionIdsByToken } = services;
+  if (!sessionIdsByToken.has(token)) sessionIdsByToken.set(token, verifyToken(services, token).sid);
+  return sessionIdsByToken.get(token);
 }
 
 const loadViewer = createBatchLoader(async ({ db, clock }, sessionIds) => {
