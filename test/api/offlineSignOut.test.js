@@ -46,6 +46,11 @@ describe('a sign-out that the server did not receive', () => {
     await sendVote(guest, poll, 1).expect(409);
   });
 
+  it('gives no second vote before the device registers again', async () => {
+    await sendVote(otherDevice, poll, 0).expect(200);
+    await sendVote(guest, poll, 1).expect(409);
+  });
+
   it('shows the poll as voted before the device registers again', async () => {
     await sendVote(otherDevice, poll, 0).expect(200);
     const { body } = await guest.get('/polls/today');

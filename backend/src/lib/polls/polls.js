@@ -10,7 +10,7 @@ const { sql } = Prisma;
 const buildTodayExpression = ({ clock }) => sql`${toNepalDate(clock.now())}::date`;
 
 // The second condition holds from an offline sign-out until signOutDevice runs.
-function buildDeviceVotedCondition(deviceId) {
+export function buildDeviceVotedCondition(deviceId) {
   return sql`
     EXISTS (SELECT FROM "VotingDevice" WHERE "pollId" = poll.id AND "deviceId" = ${deviceId})
     OR EXISTS (SELECT FROM "Vote" WHERE "pollId" = poll.id

@@ -1,10 +1,11 @@
 // A trigger on "Vote" maintains "PollOption"."voteCount", so the counts stay exact under
 // concurrent votes and cascading deletes.
 import { randomUUID } from 'node:crypto';
+import { Prisma } from '@prisma/client';
 import { toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import { createGroupWriter } from '../groupWriter.js';
-import { getPublishedPoll } from './polls.js';
+import { buildDeviceVotedCondition, getPublishedPoll } from './polls.js';
 
 /**
  * Inserts votes in one poll, and returns the poll with the ids of the votes that counted. A vote
@@ -14,6 +15,7 @@ import { getPublishedPoll } from './polls.js';
  */
 async function insertVotes(services, votes) {
   const [{ pollId, now }] = votes;
+  const hasDeviceVoted = buildDeviceVotedCondition(Prisma.sql`vote."deviceId"`);
   const rows = await services.db.$queryRaw`
     WITH choice AS (
       SELECT vote.*
@@ -22,6 +24,7 @@ async function insertVotes(services, votes) {
         "Poll" poll, "PollOption" option, pg_advisory_xact_lock(hashtext(${pollId}))
       WHERE poll.id = ${pollId} AND poll.date = ${toNepalDate(now)}::date
         AND option."pollId" = poll.id AND option.id = vote."optionId"
+        AND (vote."userId" IS NOT NULL OR NOT (${hasDeviceVoted}))
       FOR KEY SHARE OF poll, option
     ), "newDevice" AS (
       INSERT INTO "VotingDevice" ("pollId", "deviceId")
