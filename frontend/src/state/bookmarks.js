@@ -15,7 +15,7 @@ import { useBlockedAuthorIds } from './blocks.js';
 import { getNowMs } from './clock.js';
 import { isOffline } from './connectivity.js';
 import { createOwnerStore, getOwnerId, omitKeys } from './ownerStore.js';
-import { getMember, useMember } from './session.js';
+import { getMember, useMember, useStoredUser } from './session.js';
 import { retainStories } from './stories/offlineStories.js';
 import { getCachedStory, refreshStories } from './stories/storyCache.js';
 import { showToast } from './toasts.js';
@@ -76,7 +76,8 @@ function storeServerList({ items, syncedAt, rejectedStoryIds = [] }, sentChanges
 const exchangeChanges = createSerialTask(async () => {
   if (!getMember()) return;
   const ownerId = getOwnerId();
-  const unsentChanges = Object.values(getRecord().pending);
+  const unsentChanges =
+    getMember().status === 'suspended' ? [] : Object.values(getRecord().pending);
   do {
     const changes = unsentChanges.splice(0, MAX_BOOKMARK_CHANGES);
     const serverList = await (changes.length > 0 ? patchBookmarks(changes) : fetchBookmarks());
@@ -92,10 +93,14 @@ async function syncBookmarks() {
   await refreshStories(getSavedIds().filter((id) => getCachedStory(id) === undefined));
 }
 
+/** The timer lets a change render first. One that fails stays pending until the next sync. */
+function scheduleSync() {
+  if (!isOffline()) setTimeout(() => syncBookmarks().catch(() => {}));
+}
+
 function changeBookmark(bookmark) {
   queueChanges([bookmark]);
-  // The timer lets the change render first. One that fails stays pending until the next sync.
-  if (!isOffline()) setTimeout(() => syncBookmarks().catch(() => {}));
+  scheduleSync();
 }
 
 /** Adds `{ storyId, savedAt }` to the list. Undo passes the original `savedAt` to keep the order. */
@@ -166,6 +171,9 @@ export const bookmarksSubject = {
   ...subjectHooks,
   start() {
     subscribe(() => retainStories('saved', getSavedIds()));
+    useStoredUser.subscribe(({ user }, previous) => {
+      if (previous.user?.status === 'suspended' && user?.status === 'active') scheduleSync();
+    });
   },
   sync: syncBookmarks,
 };
