@@ -13,7 +13,7 @@ import {
   fillPostForm,
   previewAndPublish,
 } from '../support/browser/posts.js';
-import { signInThroughApp } from '../support/browser/signIn.js';
+import { signInThroughApp, signOutThroughApp } from '../support/browser/signIn.js';
 import {
   applyDecision,
   insertPendingPost,
@@ -143,4 +143,28 @@ test('the longest memorial fits a small phone with its photo', async ({ server, 
   await expect(card.getByText(/^Community post by/)).toBeInViewport({ ratio: 1 });
   await expect(card.getByText('Read more')).toHaveCount(0);
   await expect(card.locator('img').last()).toBeInViewport();
+});
+
+test("a refresh in progress at sign-out does not apply the member's blocks to the guest", async ({
+  server,
+  openApp,
+}) => {
+  const post = await insertPublishedPost(server, await server.createUser());
+  const member = await server.createUser();
+  await member.put(`/blocks/${post.authorId}`);
+  const page = await openApp({ member });
+  await expect(getButton(page, 'Refresh')).toBeVisible();
+  const routes = [];
+  await page.route('**/feed?*', (route) => routes.push(route), { times: 1 });
+  await getButton(page, 'Refresh').click();
+  await expect.poll(() => routes).toHaveLength(1);
+  const response = await routes[0].fetch();
+
+  await signOutThroughApp(page);
+  await openTab(page, 'Home');
+  await expect(getCurrentTitle(page)).toBeVisible();
+  await routes[0].fulfill({ response });
+
+  await expect(page.getByLabel('Refreshing')).toHaveCount(0);
+  await expect(getCurrentTitle(page)).toHaveText(post.fields.title);
 });

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { fetchFeedPage, fetchNewStoryCount } from '../services/api/stories.js';
 import { queryClient } from './queryClient.js';
+import { getMember } from './session.js';
 import { evictUnusedStories, getRetainedIds, retainStories } from './stories/offlineStories.js';
 import { cacheStoryList, getCachedStory, useVisibleStoryIds } from './stories/storyCache.js';
 import { showErrorToast } from './toasts.js';
@@ -65,7 +66,10 @@ export function useFeed(filter, currentStoryId) {
   });
   const refresh = useMutation({
     async mutationFn() {
+      const memberId = getMember()?.id;
       const firstPage = await loadPage(filter, null);
+      // After a sign-out, this page lacks the posts that the previous member blocked.
+      if (getMember()?.id !== memberId) return;
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, { pages: [firstPage], pageParams: [null] });
     },
