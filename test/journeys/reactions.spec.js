@@ -40,6 +40,24 @@ test('rapid taps end in the reaction chosen last', async ({ server }) => {
   await expect(getReaction(page, 'Sad')).toBeChecked();
 });
 
+test('a reaction does not flicker when the server confirms it', async () => {
+  const changes = await getReaction(page, 'Love').evaluateHandle((button) => {
+    const records = [];
+    const observer = new MutationObserver((newRecords) => records.push(...newRecords));
+    observer.observe(button, { attributeFilter: ['aria-checked'] });
+    return records;
+  });
+  await page.route('**/reaction', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.reactionCounts.love = 7;
+    await route.fulfill({ json });
+  });
+
+  await getReaction(page, 'Love').click();
+  await expect(getReaction(page, 'Love')).toHaveText('7');
+  expect(await changes.evaluate((records) => records.length)).toBe(1);
+});
+
 test('tapping the same reaction removes it', async () => {
   await getReaction(page, 'Like').click();
   await getReaction(page, 'Like').click();
