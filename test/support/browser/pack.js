@@ -10,8 +10,10 @@ export const expectHeaderStreak = (page, dayCount) =>
 
 /** Swipes forward through the open pack until card number `position` is on screen. */
 export async function swipeToPackCard(page, position) {
-  while (Number(await getPackProgress(page).getAttribute('aria-valuenow')) < position) {
+  const startPosition = Number(await getPackProgress(page).getAttribute('aria-valuenow'));
+  for (let nextPosition = startPosition + 1; nextPosition <= position; nextPosition += 1) {
     await swipeToNextCard(page);
+    await expect(getPackProgress(page)).toHaveAttribute('aria-valuenow', String(nextPosition));
   }
 }
 
