@@ -5,7 +5,7 @@ import { createFixture } from '../support/matches.js';
 import { useCluster } from '../support/useCluster.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const SOCKET_COUNT = 60;
+const SOCKET_COUNT = 500;
 
 describe('all sockets reconnecting at once', () => {
   const { cluster } = useCluster();
