@@ -5,7 +5,6 @@ import { Prisma } from '@prisma/client';
 import { routes } from '../../backend/src/routes/index.js';
 import { insertSharedRecords } from '../support/sampleRecords.js';
 import { buildSampleRequest, sendSampleRequest } from '../support/sampleRequests.js';
-import { listSchemaVariants } from '../support/sampleValues.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { useCluster } from '../support/useCluster.js';
 
@@ -59,7 +58,7 @@ describe('a write whose response is lost', () => {
     const routeName = `${route.method.toUpperCase()} ${route.path}`;
 
     it(`${routeName} takes effect once`, async () => {
-      const request = await buildSampleRequest(server, route, listSchemaVariants(route.body)[0]);
+      const request = await buildSampleRequest(server, route);
       const lostStatus = await sendWithoutResponse(route, request);
       const rowCounts = await countRows();
 

@@ -94,7 +94,7 @@ export async function insertSharedRecords(server) {
 /** Returns the `builders` of generateValue for the path parameters and for the other fields. */
 export async function createFieldBuilders(server, admin, route) {
   // A date has one poll at most.
-  await server.db.poll.deleteMany();
+  await server.db.poll.deleteMany({ where: { date: toDateColumn(TEST_DATE) } });
   const createRecord = RECORD_CREATORS.find(([pattern]) => pattern.test(route.path))?.[1];
   const record = await createRecord?.(server, admin);
   return {

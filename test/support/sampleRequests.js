@@ -2,7 +2,7 @@
 import { buildRss } from './feeds.js';
 import { buildCricsheetFile } from './matches.js';
 import { createFieldBuilders } from './sampleRecords.js';
-import { generateValue } from './sampleValues.js';
+import { generateValue, listSchemaVariants } from './sampleValues.js';
 import { requestCredential } from './signInCodes.js';
 import { createImage } from './stories.js';
 
@@ -47,7 +47,11 @@ const SAMPLE_UPLOADS = {
  * Returns `{ token, input }`. The token is a new admin's. `input` has `headers`, and whichever of
  * `params`, `query`, `body`, `file` and `form` the route reads.
  */
-export async function buildSampleRequest(server, route, bodySchema = route.body) {
+export async function buildSampleRequest(
+  server,
+  route,
+  bodySchema = listSchemaVariants(route.body)[0],
+) {
   const admin = await server.createUser({ role: 'admin' });
   const { paramBuilders, fieldBuilders } = await createFieldBuilders(server, admin, route);
   const input = { headers: { 'X-Device-Id': admin.deviceId } };

@@ -28,12 +28,15 @@ function createRecordingLogger(logLines) {
   });
 }
 
-/** `environment` adds settings; `adapters` replaces or adds services, such as `smsSender`. */
+/**
+ * `environment` adds settings; a database that it names is used as it is, and kept. `adapters`
+ * replaces or adds services, such as `smsSender`.
+ */
 export async function startTestServer({ environment: extraEnvironment, adapters } = {}) {
-  const database = await createMigratedDatabase();
+  const database = extraEnvironment?.DATABASE_URL ? null : await createMigratedDatabase();
   const mailbox = await startMailbox();
   const environment = {
-    DATABASE_URL: database.url,
+    DATABASE_URL: database?.url,
     APP_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Sarsarti <codes@example.com>',
@@ -83,7 +86,7 @@ export async function startTestServer({ environment: extraEnvironment, adapters 
       await server.stop({ timeoutMs: 0 });
       await Promise.all([services.close(), mailbox.stop()]);
       await Promise.all([
-        database.drop(),
+        database?.drop(),
         rm(environment.MEDIA_DIR, { recursive: true, force: true }),
       ]);
     },
