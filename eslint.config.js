@@ -111,6 +111,7 @@ export default [
       globals: {
         ...globals['shared-node-browser'],
         requestAnimationFrame: 'readonly',
+        requestIdleCallback: 'readonly',
         XMLHttpRequest: 'readonly',
       },
     },

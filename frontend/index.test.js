@@ -1,5 +1,6 @@
 // Launches the release entry point with every library's real JavaScript, on fake native modules.
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { FEED_STORY } from './jest/launchEnvironment.js';
@@ -17,4 +18,9 @@ test('the registered app renders the first card of the feed', async () => {
 
   expect(screen.getByTestId('card-title')).toHaveTextContent(FEED_STORY.title);
   expect(screen.getByText(/Sarsarti desk · 2 h/)).toBeOnTheScreen();
+});
+
+test('the launch synchronizes with the server', async () => {
+  const registration = expect.objectContaining({ url: expect.stringMatching(/\/device$/) });
+  await waitFor(() => expect(axios.defaults.adapter).toHaveBeenCalledWith(registration));
 });

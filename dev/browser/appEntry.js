@@ -7,6 +7,9 @@ import { browserServices } from './services/index.js';
 
 const { serverUrl, standIns: standInNames } = window.previewSettings;
 
+// React Native has this function, but Safari does not.
+window.requestIdleCallback ??= (callback) => setTimeout(callback);
+
 // Exposed so that the browser console and tests can drive a stand-in.
 window.standIns = createStandIns(standInNames);
 

@@ -26,8 +26,10 @@ async function respondToRequest({ url }) {
 
 jest.useFakeTimers({ now: Date.parse('2027-01-05T05:00:00Z') });
 jest.spyOn(AppRegistry, 'registerComponent');
-axios.defaults.adapter = respondToRequest;
+axios.defaults.adapter = jest.fn(respondToRequest);
 globalThis.WebSocket = jest.fn(() => ({ close() {} }));
+// React Native defines this in setUpTimers.js, which its Jest preset does not load.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter']) delete Intl[name];

@@ -14,6 +14,8 @@ import {
 } from './session.js';
 import { subjects } from './subjects.js';
 
+const MAX_LAUNCH_SYNC_DELAY_MS = 2000;
+
 /** A subject whose sync fails keeps its state and tries again on the next call. */
 export async function syncSubjects() {
   if (!isOffline()) await Promise.allSettled(subjects.map((subject) => subject.sync?.()));
@@ -57,5 +59,6 @@ export async function startState() {
 
   useConnectivity.subscribe(handleConnectivityChange);
   AppState.addEventListener('change', handleAppStateChange);
-  syncSubjects();
+  // Starting a dozen requests now would delay the first card.
+  requestIdleCallback(syncSubjects, { timeout: MAX_LAUNCH_SYNC_DELAY_MS });
 }

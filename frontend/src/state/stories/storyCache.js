@@ -1,6 +1,6 @@
 // Each story is cached once, under ['story', id]. Lists hold ids, so every screen shows the same
 // story. A cached null means that the story is no longer available.
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { MAX_STORY_IDS } from '@sarsarti/rules/schemas/story.js';
@@ -15,7 +15,11 @@ const useUnavailableIds = create(() => ({}));
 const mountedIdLists = new Set();
 
 export const getStoryKey = (id) => ['story', id];
-export const getCachedStory = (id) => queryClient.getQueryData(getStoryKey(id));
+
+// This runs for every id of a list, so it avoids getQueryData, which merges options on each call.
+export function getCachedStory(id) {
+  return queryClient.getQueryCache().get(hashKey(getStoryKey(id)))?.state.data;
+}
 
 /** Pass null as `story` when it was withdrawn or deleted. */
 export function setCachedStory(id, story) {
