@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import fc from 'fast-check';
-import { parseCricsheetFile } from '../../backend/src/lib/matches/cricsheetImport.js';
+import { parseCricsheetFile } from '../../backend/src/lib/matches/cricsheetFile.js';
 import { buildCricsheetFile, buildCricsheetInnings } from '../support/matches.js';
 import { useTestServer } from '../support/useTestServer.js';
 

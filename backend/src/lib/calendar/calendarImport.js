@@ -1,16 +1,17 @@
 // Imports events and tithis. A row updates the event that has its date and either of its names, so
 // repeating an import changes nothing.
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { parseFile } from '../imports/fileParsing.js';
 import { removeDuplicates } from '../imports/problems.js';
 import { fillMissingName } from './events.js';
-import { parseCalendarRows } from './spreadsheetRows.js';
 import { replaceTithis } from './tithis.js';
 
 /** Returns a function that finds the stored event which one of `rows` refers to. */
 async function createEventFinder({ db }, rows) {
-  const storedEvents = await db.calendarEvent.findMany({
-    where: { bsDate: { in: rows.map((row) => row.bsDate) } },
-  });
+  const bsDates = rows.map((row) => row.bsDate);
+  const storedEvents = await db.$queryRaw`
+    SELECT * FROM "CalendarEvent" WHERE "bsDate" = ANY(${bsDates}::text[])`;
   const eventsByKey = new Map([
     ...storedEvents.map((event) => [`${event.bsDate} ${event.nameNe}`, event]),
     ...storedEvents.map((event) => [`${event.bsDate} ${event.nameEn}`, event]),
@@ -38,7 +39,7 @@ function findTithiConflicts(rows) {
 }
 
 export async function parseCalendarImport(services, { file, corrections }) {
-  const { items: rows, problems } = parseCalendarRows(file, corrections);
+  const { items: rows, problems } = await parseFile('calendar', file, corrections);
   const findStoredEvent = await createEventFinder(services, rows);
   const items = rows.map((row) => ({
     row: row.row,
@@ -56,16 +57,19 @@ export async function parseCalendarImport(services, { file, corrections }) {
 async function storeEvents(services, events) {
   const findStoredEvent = await createEventFinder(services, events);
   const matchedIds = [];
-  const unchangedIds = [];
+  const unchangedIds = new Set();
   for (const event of events) {
     const { id, ...storedFields } = findStoredEvent(event) ?? {};
     if (id) matchedIds.push(id);
-    if (isDeepStrictEqual(storedFields, event)) unchangedIds.push(id);
+    if (isDeepStrictEqual(storedFields, event)) unchangedIds.add(id);
   }
-  await services.db.calendarEvent.deleteMany({
-    where: { id: { in: matchedIds, notIn: unchangedIds } },
-  });
-  await services.db.calendarEvent.createMany({ data: events, skipDuplicates: true });
+  const changedIds = matchedIds.filter((id) => !unchangedIds.has(id));
+  const rows = events.map((event) => ({ id: randomUUID(), ...event }));
+  await services.db.$executeRaw`DELETE FROM "CalendarEvent" WHERE id = ANY(${changedIds}::text[])`;
+  await services.db.$executeRaw`
+    INSERT INTO "CalendarEvent"
+    SELECT * FROM jsonb_populate_recordset(NULL::"CalendarEvent", ${JSON.stringify(rows)}::jsonb)
+    ON CONFLICT DO NOTHING`;
 }
 
 export async function storeCalendarImport(services, { items }) {

@@ -4,11 +4,13 @@ import { assertBsDateExists } from './corrections.js';
 
 /** Stores `tithis`, a list of `{ bsDate, number }`, inside a transaction. A null number clears. */
 export async function replaceTithis({ db }, { tithis }) {
-  await db.tithi.deleteMany({ where: { bsDate: { in: tithis.map((tithi) => tithi.bsDate) } } });
-  await db.tithi.createMany({
-    data: tithis.filter((tithi) => tithi.number !== null),
-    skipDuplicates: true,
-  });
+  const bsDates = tithis.map((tithi) => tithi.bsDate);
+  await db.$executeRaw`DELETE FROM "Tithi" WHERE "bsDate" = ANY(${bsDates}::text[])`;
+  await db.$executeRaw`
+    INSERT INTO "Tithi"
+    SELECT * FROM jsonb_populate_recordset(NULL::"Tithi", ${JSON.stringify(tithis)}::jsonb)
+    WHERE number IS NOT NULL
+    ON CONFLICT DO NOTHING`;
 }
 
 export function setTithi(services, { actor, bsDate, number }) {

@@ -34,14 +34,16 @@ export async function countSignsWithReading(services, { date }) {
 
 /** Stores a list of `{ date, sign, language, text }`. A null `text` deletes that reading. */
 export async function storeReadings({ db }, { items }) {
+  const json = JSON.stringify(items);
   await db.$executeRaw`
     DELETE FROM "Horoscope" WHERE (date, sign, language) IN (
       SELECT date, sign, language
-      FROM jsonb_populate_recordset(NULL::"Horoscope", ${JSON.stringify(items)}::jsonb))`;
-  const data = items
-    .filter(({ text }) => text !== null)
-    .map(({ date, sign, language, text }) => ({ date: toDateColumn(date), sign, language, text }));
-  await db.horoscope.createMany({ data, skipDuplicates: true });
+      FROM jsonb_populate_recordset(NULL::"Horoscope", ${json}::jsonb))`;
+  await db.$executeRaw`
+    INSERT INTO "Horoscope"
+    SELECT * FROM jsonb_populate_recordset(NULL::"Horoscope", ${json}::jsonb)
+    WHERE text IS NOT NULL
+    ON CONFLICT DO NOTHING`;
 }
 
 export function publishReadings(services, { actor, date, readings }) {

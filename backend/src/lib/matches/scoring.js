@@ -6,6 +6,7 @@ import { replayOperation } from '@sarsarti/rules/cricket/operations.js';
 import { renamePlayers } from '@sarsarti/rules/cricket/renaming.js';
 import { ScoringError } from '@sarsarti/rules/cricket/scoringError.js';
 import { MAX_MATCH_EVENTS } from '@sarsarti/rules/schemas/matchEvent.js';
+import { splitIntoBatches } from '../batches.js';
 import { ApiError, ConflictError, NotFoundError } from '../errors.js';
 import { recordMatchAudit, runWithMatchLock, saveMatch, serializeMatch } from './matchRecords.js';
 
@@ -26,8 +27,9 @@ function findEventRow({ db }, matchId, eventId) {
   return db.matchEvent.findUnique({ where: buildEventKey(matchId, eventId) });
 }
 
-export function insertEvents({ db }, matchId, events) {
-  return db.matchEvent.createMany({ data: events.map((data) => ({ matchId, id: data.id, data })) });
+export async function insertEvents({ db }, matchId, events) {
+  const rows = events.map((data) => ({ matchId, id: data.id, data }));
+  for (const data of splitIntoBatches(rows)) await db.matchEvent.createMany({ data });
 }
 
 /** Returns the report of the state that `replay()` gives, or throws a 422 that names `field`. */

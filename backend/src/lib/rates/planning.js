@@ -2,6 +2,7 @@
 //
 // A reading is `{ kind, code, date, buy, sell, price }`, plus `effectiveAt` if a source gave it.
 // A step is `{ reading, outcome, rate?, anomaly?, message? }`, where `rate` is the row to save.
+import { setImmediate } from 'node:timers/promises';
 import { fromNepalTime, toNepalDate } from '@sarsarti/rules/nepalTime.js';
 import { KIND_RULES } from '@sarsarti/rules/rates/catalog.js';
 import {
@@ -12,6 +13,8 @@ import {
   pickPrices,
 } from '@sarsarti/rules/rates/prices.js';
 
+const READINGS_PER_YIELD = 500;
+
 const getLaterInstant = (first, second) => (second > first ? second : first);
 
 function buildRate(reading, columns) {
@@ -20,14 +23,15 @@ function buildRate(reading, columns) {
 }
 
 /** Takes `readings` oldest first, so that each is compared with the ones published before it. */
-function planReadings(storedRates, readings, decide) {
+async function planReadings(storedRates, readings, decide) {
   const timelines = new Map(readings.map(({ code }) => [code, []]));
   for (const rate of storedRates) timelines.get(rate.code)?.push(rate);
 
   const sortedReadings = readings.toSorted((first, second) =>
     first.date.localeCompare(second.date),
   );
-  return sortedReadings.map((reading) => {
+  const steps = [];
+  for (const reading of sortedReadings) {
     const timeline = timelines.get(reading.code);
     const index = timeline.findLastIndex((rate) => rate.date <= reading.date);
     const rateInForce = timeline[index];
@@ -38,8 +42,11 @@ function planReadings(storedRates, readings, decide) {
     });
     if (step.rate && step.rate.date === rateInForce?.date) timeline[index] = step.rate;
     else if (step.rate) timeline.splice(index + 1, 0, step.rate);
-    return { reading, ...step };
-  });
+    steps.push({ reading, ...step });
+    // Lets the event loop serve other requests during a large import.
+    if (steps.length % READINGS_PER_YIELD === 0) await setImmediate();
+  }
+  return steps;
 }
 
 export const getRateKey = ({ code, date }) => `${code} ${date}`;

@@ -2,13 +2,12 @@
 import { findRateItem } from '@sarsarti/rules/rates/catalog.js';
 import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { getToday } from '../currentDate.js';
+import { parseFile } from '../imports/fileParsing.js';
 import { createProblem } from '../imports/problems.js';
 import { decodeText } from '../imports/table.js';
 import { SourceError } from '../sources/sourceError.js';
 import { runWithRateLock } from './rateRecords.js';
-import { parseRateSheet } from './rateSheet.js';
 import { applyPlan, getLastAllowedDate, loadEditorPlan, loadSourcePlan } from './readings.js';
-import { readSourceFile } from './sourceFormats.js';
 
 const isJson = (file) => /^\s*(\{|\[\s*[{\]])/.test(decodeText(file));
 
@@ -30,7 +29,7 @@ function serializeStep({ reading, outcome, message }) {
 
 async function previewSourceFile(services, { file }) {
   try {
-    const readings = readSourceFile(file, getLastAllowedDate(services));
+    const readings = await parseFile('rateSource', file, getLastAllowedDate(services));
     const steps = await loadSourcePlan(services, readings);
     return { items: steps.map(serializeStep), problems: [] };
   } catch (error) {
@@ -45,7 +44,7 @@ function toAnomalyProblem({ reading, anomaly }) {
 }
 
 async function previewSheet(services, { file, query, corrections }) {
-  const { items: readings, problems } = parseRateSheet(file, {
+  const { items: readings, problems } = await parseFile('rateSheet', file, {
     corrections,
     defaultDate: query.date ?? getToday(services.clock),
     lastAllowedDate: getLastAllowedDate(services),

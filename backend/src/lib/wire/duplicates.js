@@ -31,9 +31,10 @@ export function computeItemHashes({ guid, sourceUrl, sourceName, title, summary 
 export async function markDuplicates({ db }, drafts) {
   const listHashes = (row) => HASH_COLUMNS.map((column) => row[column]).filter(Boolean);
   const hashLists = drafts.map(computeItemHashes).map(listHashes);
-  const storedItems = await db.wireItem.findMany({
-    where: { OR: HASH_COLUMNS.map((column) => ({ [column]: { in: hashLists.flat() } })) },
-  });
+  const hashes = hashLists.flat();
+  const storedItems = await db.$queryRaw`
+    SELECT "guidHash", "linkHash", "textHash" FROM "WireItem"
+    WHERE "guidHash" = ANY(${hashes}) OR "linkHash" = ANY(${hashes}) OR "textHash" = ANY(${hashes})`;
 
   const knownHashes = new Set(storedItems.flatMap(listHashes));
   return drafts.map((draft, index) => {

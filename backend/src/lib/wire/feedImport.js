@@ -1,10 +1,11 @@
 // The two ways in which items reach the wire: an uploaded file and a polled source.
 import { MAX_FEED_BYTES } from '@sarsarti/rules/schemas/wire.js';
 import { recordAudit } from '../audit.js';
+import { splitIntoBatches } from '../batches.js';
 import { ValidationError } from '../errors.js';
+import { parseFile } from '../imports/fileParsing.js';
 import { SourceError } from '../sources/sourceError.js';
 import { runInTransaction } from '../transaction.js';
-import { parseFeedDrafts } from './drafts.js';
 import { computeItemHashes, markDuplicates } from './duplicates.js';
 import { enqueueImageDownload } from './wireImages.js';
 
@@ -16,29 +17,30 @@ async function storeNewDrafts(services, drafts) {
     return { ...columns, ...computeItemHashes(draft), receivedAt };
   };
   // Ids ascend and the wire lists them descending, so reversing preserves the feed's order.
-  const items = await services.db.wireItem.createManyAndReturn({
-    data: drafts
-      .filter((draft) => !draft.isDuplicate)
-      .map(buildRow)
-      .reverse(),
-    skipDuplicates: true,
-  });
+  const rows = drafts
+    .filter((draft) => !draft.isDuplicate)
+    .map(buildRow)
+    .reverse();
+  const items = [];
+  for (const data of splitIntoBatches(rows)) {
+    items.push(...(await services.db.wireItem.createManyAndReturn({ data, skipDuplicates: true })));
+  }
   for (const item of items.filter(({ imageUrl }) => imageUrl).reverse()) {
     await enqueueImageDownload(services, item);
   }
   return items.length;
 }
 
-function parseUploadedFeed(file, sourceName) {
+async function parseUploadedFeed(file, sourceName) {
   try {
-    return parseFeedDrafts(file, { sourceName });
+    return await parseFile('feed', file, { sourceName });
   } catch (error) {
     throw error instanceof SourceError ? new ValidationError({ file: error.message }) : error;
   }
 }
 
 export async function importFeedFile(services, { actor, file, preview, sourceName }) {
-  const { drafts, problems } = parseUploadedFeed(file, sourceName);
+  const { drafts, problems } = await parseUploadedFeed(file, sourceName);
   if (drafts.length === 0) {
     throw new ValidationError({ file: problems[0]?.message ?? 'The feed has no items.' });
   }
@@ -62,7 +64,8 @@ export async function pollFeedSource(services, source) {
   );
   if (isNotModified) return {};
 
-  const { drafts, problems } = parseFeedDrafts(body, { url, contentType, sourceName, category });
+  const options = { url, contentType, sourceName, category };
+  const { drafts, problems } = await parseFile('feed', body, options);
   if (drafts.length === 0 && problems.length > 0) throw new SourceError(problems[0].message);
   const markedDrafts = await markDuplicates(services, drafts);
   await runInTransaction(services, (transaction) => storeNewDrafts(transaction, markedDrafts));

@@ -12,7 +12,8 @@ import {
   matchSetupSchema,
   newEventQuerySchema,
 } from '@sarsarti/rules/schemas/matchEvent.js';
-import { parseCricsheetFile, storeImportedMatch } from '../../lib/matches/cricsheetImport.js';
+import { parseFile } from '../../lib/imports/fileParsing.js';
+import { storeImportedMatch } from '../../lib/matches/cricsheetImport.js';
 import { createMatch, deleteMatch, updateMatch } from '../../lib/matches/matchEditing.js';
 import {
   addEvent,
@@ -109,7 +110,7 @@ export const deskMatchRoutes = [
     name: 'cricsheet',
     summary: 'Import a finished match from a Cricsheet JSON file',
     itemSchema: importedMatchSchema,
-    parse: (services, { file }) => parseCricsheetFile(file),
+    parse: (services, { file }) => parseFile('cricsheet', file),
     store: (transaction, { items }) => storeImportedMatch(transaction, items[0]),
   }),
 ];
