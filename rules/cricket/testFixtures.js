@@ -1,7 +1,8 @@
 // Builders for the cricket tests. Nepal's players are N1 to N11 and Oman's are O1 to O11.
 import { matchEventSchema } from '../schemas/matchEvent.js';
-import { canBat, canBowl, getNextPlayers } from './innings.js';
+import { canBat, getNextPlayers } from './innings.js';
 import { applyEvent, createMatchState, getCurrentInnings, getResult } from './matchState.js';
+import { listAvailableBowlers } from './playingConditions.js';
 
 const buildSquad = (prefix) => Array.from({ length: 11 }, (_, index) => `${prefix}${index + 1}`);
 
@@ -26,7 +27,7 @@ function completeBall(state, { dismissal, ...fields }) {
     type: 'ball',
     striker,
     nonStriker: next.nonStriker ?? waitingBatters.shift(),
-    bowler: next.bowler ?? squads[1 - innings.teamIndex].findLast((name) => canBowl(innings, name)),
+    bowler: next.bowler ?? listAvailableBowlers(state.setup, innings).at(-1),
     wicket: dismissal && { kind: dismissal, batter: striker },
     ...fields,
   };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { repeatStep, TEST_SETUP } from '@sarsarti/rules/cricket/testFixtures.js';
+import { playSteps, repeatStep, TEST_SETUP } from '@sarsarti/rules/cricket/testFixtures.js';
+import { insertEvents } from '../../backend/src/lib/matches/scoring.js';
 import { buildOpeningBall, createFixture, createScoredMatch } from '../support/matches.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -143,6 +144,20 @@ describe('matches', () => {
       const { body } = await postEvent(id, ball).expect(422);
       assert.equal(body.error.message, 'A batter cannot be out lbw off a no-ball.');
       assert.deepEqual((await editor.get(`/desk/matches/${id}`)).body, expected);
+    });
+
+    test('refuses a dismissal that a free hit forbids', async () => {
+      const { id } = await createScoredMatch(editor, [{ noBalls: 1 }]);
+      const ball = buildOpeningBall('bad', { wicket: { kind: 'lbw', batter: 'N1' } });
+      await postEvent(id, ball).expect(422, /A batter cannot be out lbw on a free hit/);
+    });
+
+    test('continues a stored match that has a batter bowled on a free hit', async () => {
+      const { id } = await createScoredMatch(editor);
+      const { events } = playSteps([{ noBalls: 1 }, { dismissal: 'bowled' }, 4]);
+      await insertEvents(server.services, id, events.slice(0, -1));
+      const { body } = await postEvent(id, events.at(-1)).expect(200);
+      assert.equal(body.scores[0], '5/1 (0.2)');
     });
 
     test('undo restores everything but the version', async () => {

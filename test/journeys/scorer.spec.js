@@ -1,4 +1,4 @@
-import { repeatStep } from '@sarsarti/rules/cricket/testFixtures.js';
+import { repeatStep, TEST_SETUP } from '@sarsarti/rules/cricket/testFixtures.js';
 import { test as baseTest, expect, SMALL_PHONE } from '../support/browser/fixtures.js';
 import {
   buildCricsheetFile,
@@ -12,8 +12,8 @@ const test = baseTest.extend({
 
   /** Opens the scorer, on a phone, for a match in which `steps` have been played. */
   async openScorer({ editor, openNewsroom }, provide) {
-    await provide(async (steps) => {
-      const { id } = await createScoredMatch(editor, steps);
+    await provide(async (steps, setup) => {
+      const { id } = await createScoredMatch(editor, steps, setup);
       const page = await openNewsroom({
         path: `/matches/${id}`,
         staff: editor,
@@ -97,6 +97,26 @@ test('an impossible ball is explained in its form', async ({ openScorer }) => {
   await page.getByRole('textbox', { name: 'No-ball' }).fill('1');
   await pressButtons(page, 'Save');
   await expect(page.getByText('A batter cannot be out bowled off a no-ball.')).toBeVisible();
+});
+
+test('"Free hit" shows from a no-ball until a legal ball', async ({ openScorer }) => {
+  const { page } = await openScorer([0]);
+  await pressButtons(page, 'No-ball', 'Wide');
+  await expect(page.getByText('Free hit')).toBeVisible();
+  await pressButtons(page, '4');
+  await expect(page.getByText('Free hit')).toBeHidden();
+});
+
+test('a wicket on a free hit defaults to a run-out', async ({ openScorer }) => {
+  const { page } = await openScorer([{ noBalls: 1 }]);
+  await pressButtons(page, 'Wicket');
+  await expect(page.getByRole('combobox', { name: 'Wicket' })).toHaveValue('run_out');
+});
+
+test('a bowler who has finished the quota is not offered', async ({ openScorer }) => {
+  const { page } = await openScorer(repeatStep(12, 0), { ...TEST_SETUP, overs: 5 });
+  const bowlers = page.getByRole('group', { name: 'Who is bowling?' }).getByRole('button');
+  await expect(bowlers).toHaveText(TEST_SETUP.squads[1].slice(0, 9));
 });
 
 test('an earlier ball can be corrected', async ({ openScorer }) => {

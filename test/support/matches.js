@@ -8,10 +8,10 @@ export async function createFixture(editor, fields) {
 }
 
 /** Creates a match, scores `steps` (see playSteps) through the API and returns the match. */
-export async function createScoredMatch(editor, steps = []) {
+export async function createScoredMatch(editor, steps = [], setup = TEST_SETUP) {
   const { id } = await createFixture(editor);
-  let response = await editor.put(`/desk/matches/${id}/setup`, TEST_SETUP).expect(200);
-  for (const event of playSteps(steps).events) {
+  let response = await editor.put(`/desk/matches/${id}/setup`, setup).expect(200);
+  for (const event of playSteps(steps, { setup }).events) {
     response = await editor.post(`/desk/matches/${id}/events`, event).expect(200);
   }
   return response.body;

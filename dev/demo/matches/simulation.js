@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { canBat, canBowl, getNextPlayers } from '@sarsarti/rules/cricket/innings.js';
 import { getCurrentInnings } from '@sarsarti/rules/cricket/matchState.js';
+import { isFreeHit } from '@sarsarti/rules/cricket/playingConditions.js';
 import { matchEventSchema } from '@sarsarti/rules/schemas/matchEvent.js';
 
 const BOWLER_COUNT = 5;
@@ -22,6 +23,7 @@ const OUTCOMES = [
   [1, { dismissal: 'lbw' }],
   [1, { dismissal: 'run_out', hasFielder: true }],
 ].flatMap(([frequency, outcome]) => Array(frequency).fill(outcome));
+const FREE_HIT_OUTCOMES = OUTCOMES.filter((outcome) => !outcome.dismissal);
 
 const pickRandomItem = (items) => items[Math.floor(Math.random() * items.length)];
 
@@ -39,7 +41,8 @@ export function simulateBall(state) {
   players.nonStriker ??= waitingBatters.shift();
   players.bowler ??= [bowlerInTurn, ...fielders].find((name) => canBowl(innings, name));
 
-  const { dismissal, hasFielder, ...runs } = pickRandomItem(OUTCOMES);
+  const outcomes = isFreeHit(innings) ? FREE_HIT_OUTCOMES : OUTCOMES;
+  const { dismissal, hasFielder, ...runs } = pickRandomItem(outcomes);
   const wicket = dismissal && {
     kind: dismissal,
     batter: players.striker,

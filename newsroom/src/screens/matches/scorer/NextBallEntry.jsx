@@ -5,6 +5,7 @@ import {
   getCurrentInnings,
   getResult,
 } from '@sarsarti/rules/cricket/matchState.js';
+import { isFreeHit } from '@sarsarti/rules/cricket/playingConditions.js';
 import { matchEventSchema } from '@sarsarti/rules/schemas/matchEvent.js';
 import { EVENT_FORMS } from './eventForms.js';
 import Keypad, { ScorerButton } from './Keypad.jsx';
@@ -48,6 +49,7 @@ export default function NextBallEntry({ scorer, disabled, onDraft, onEditSetup }
     innings,
     eventCount: events.length,
   });
+  const defaultDismissal = isFreeHit(innings) ? 'run_out' : 'bowled';
   const draftBall = (fields) => onDraft(createEvent('ball', { ...players, ...fields }));
 
   function addEvent(type, fields) {
@@ -79,7 +81,9 @@ export default function NextBallEntry({ scorer, disabled, onDraft, onEditSetup }
         <Keypad
           disabled={disabled}
           onBall={(ball) => addEvent('ball', { ...players, ...ball })}
-          onWicket={() => draftBall({ wicket: { kind: 'bowled', batter: players.striker } })}
+          onWicket={() =>
+            draftBall({ wicket: { kind: defaultDismissal, batter: players.striker } })
+          }
           onOtherBall={draftBall}
         />
       )}

@@ -1,5 +1,7 @@
 import { Alert, Badge, Button, Group, Paper, Text } from '@mantine/core';
 import { buildMatchReport } from '@sarsarti/rules/cricket/matchReport.js';
+import { getCurrentInnings } from '@sarsarti/rules/cricket/matchState.js';
+import { isFreeHit } from '@sarsarti/rules/cricket/playingConditions.js';
 import { discardOperations, flushOperations } from '../../../state/scorerOutbox.js';
 
 function SyncBadge({ outbox: { operations, isDelayed } }) {
@@ -28,15 +30,21 @@ export function RefusalAlert({ matchId, outbox: { operations, refusal } }) {
 }
 
 export default function Scoreboard({ state, outbox }) {
-  const { innings, statusText, liveSummary } = buildMatchReport(state);
+  const { innings, status, statusText, liveSummary } = buildMatchReport(state);
   const latest = innings.at(-1);
+  const showsFreeHit = status === 'live' && isFreeHit(getCurrentInnings(state));
   return (
     <Paper px="md" py="xs" role="region" aria-label="Score">
-      <Group justify="space-between" wrap="nowrap">
-        <Text fw={700} truncate>
+      <Group gap={6} wrap="nowrap">
+        <Text fw={700} mr="auto" truncate>
           {latest ? state.setup.teams[latest.teamIndex] : 'Ready for the first ball'}
           {latest?.isSuperOver && ', super over'}
         </Text>
+        {showsFreeHit && (
+          <Badge role="alert" flex="none" variant="filled" color="accent">
+            Free hit
+          </Badge>
+        )}
         <SyncBadge outbox={outbox} />
       </Group>
       <Group justify="space-between" align="baseline" gap="xs" wrap="nowrap">

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { canBat, canBowl, getNextPlayers } from '@sarsarti/rules/cricket/innings.js';
+import { canBat, getNextPlayers } from '@sarsarti/rules/cricket/innings.js';
+import { listAvailableBowlers } from '@sarsarti/rules/cricket/playingConditions.js';
 import { ROLE_LABELS } from './eventForms.js';
 
 /**
@@ -16,7 +17,7 @@ export function usePlayerSelection({ setup, innings, eventCount }) {
     canBat(innings, name) && name !== players.striker && name !== players.nonStriker;
   const candidates =
     vacantRole === 'bowler'
-      ? setup.squads[1 - innings.teamIndex].filter((name) => canBowl(innings, name))
+      ? listAvailableBowlers(setup, innings)
       : setup.squads[innings.teamIndex].filter(isWaitingToBat);
 
   return {
