@@ -1,3 +1,4 @@
+import { getMonthLengths } from '@sarsarti/rules/bikramSambat.js';
 import { getCurrentTitle, swipeToNextCard } from '../support/browser/app.js';
 import { clickButton } from '../support/browser/controls.js';
 import { expect, test } from '../support/browser/fixtures.js';
@@ -200,6 +201,37 @@ test('a story is scheduled in Nepal time from another time zone', async ({
   await expect(page.getByText('Story scheduled')).toBeVisible();
   const { publishedAt } = await server.db.story.findFirst();
   expect(publishedAt.toISOString()).toBe('2027-01-07T12:15:00.000Z');
+});
+
+async function scheduleStory(page, date) {
+  await fillStory(page);
+  await getField(page, 'Publish later').check();
+  await getField(page, 'Date').fill(date);
+  await getField(page, 'Nepal time').fill('18:00');
+  await clickButton(page, 'Schedule');
+}
+
+const findPublicationTime = async ({ db }) =>
+  (await db.story.findFirst())?.publishedAt.toISOString();
+
+for (const date of ['2083-09-24', '२४ पुस २०८३', '२०२७-०१-०८']) {
+  test(`a story is scheduled for "${date}"`, async ({ server, openNewsroom }) => {
+    await scheduleStory(await openNewsroom({ path: '/stories/new', staff: editor }), date);
+    await expect.poll(() => findPublicationTime(server)).toBe('2027-01-08T12:15:00.000Z');
+  });
+}
+
+test('a scheduled BS date follows corrected month lengths', async ({ server, openNewsroom }) => {
+  const monthLengths = getMonthLengths(2083).with(8, 31);
+  await editor.put('/desk/calendar/years/2083', { monthLengths }).expect(204);
+  await scheduleStory(await openNewsroom({ path: '/stories/new', staff: editor }), '2083-09-31');
+  await expect.poll(() => findPublicationTime(server)).toBe('2027-01-15T12:15:00.000Z');
+});
+
+test('a scheduled BS date that does not exist is explained', async ({ openNewsroom }) => {
+  const page = await openNewsroom({ path: '/stories/new', staff: editor });
+  await scheduleStory(page, '2083-09-31');
+  await expect(page.getByText('does not exist: Poush 2083 has 30 days.')).toBeVisible();
 });
 
 test('breaking news is published only after a confirmation', async ({ server, openNewsroom }) => {

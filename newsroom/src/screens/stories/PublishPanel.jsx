@@ -1,9 +1,25 @@
-import { Button, Checkbox, Group, Input, Paper, Stack, Textarea, TextInput } from '@mantine/core';
+import {
+  Button,
+  Checkbox,
+  Group,
+  Input,
+  Paper,
+  Stack,
+  Text,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
+import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
+import { parseDate } from '@sarsarti/rules/dateParsing.js';
 import { HOUR_MS, toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
+import { useBsCorrections } from '../../state/calendar.js';
 import { getNowMs } from '../../state/clock.js';
+import { formatDay } from '../../utils/timestampLabels.js';
 import { FIELD_LABELS, getFieldProps, hasBeenPublished } from './storyForm.js';
 
 function ScheduleFields({ form }) {
+  const corrections = useBsCorrections();
+  const { date, problem } = parseDate(form.watch('scheduledDate'), { corrections });
   const error = form.formState.errors.scheduledAt?.message;
   const getProps = (name) => ({
     label: FIELD_LABELS[name],
@@ -13,10 +29,15 @@ function ScheduleFields({ form }) {
   return (
     <Stack gap={4}>
       <Group grow gap="xs">
-        <TextInput description="AD, YYYY-MM-DD" {...getProps('scheduledDate')} />
+        <TextInput description="In BS or AD" {...getProps('scheduledDate')} />
         <TextInput description="24-hour, HH:MM" {...getProps('scheduledTime')} />
       </Group>
-      {error && <Input.Error role="alert">{error}</Input.Error>}
+      {date && (
+        <Text size="xs" c="dimmed">
+          {formatDay(date, convertAdToBs(date, corrections))}
+        </Text>
+      )}
+      {error && <Input.Error role="alert">{problem ?? error}</Input.Error>}
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 // Converts between a story and the values of the editor's form.
 import { z } from 'zod';
+import { parseDate } from '@sarsarti/rules/dateParsing.js';
 import { toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { storyRequestSchema } from '@sarsarti/rules/schemas/deskStory.js';
 import { detectLanguage } from '@sarsarti/rules/text.js';
@@ -51,9 +52,10 @@ export function findChanges(baseValues, values) {
   return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
 }
 
-function toStoryRequest(values) {
+function toStoryRequest(values, corrections) {
+  const { date = '' } = parseDate(values.scheduledDate, { corrections });
   const time = values.scheduledTime.trim().padStart('HH:MM'.length, '0');
-  const scheduledAt = `${values.scheduledDate.trim()}T${time}:00+05:45`;
+  const scheduledAt = `${date}T${time}:00+05:45`;
   return {
     ...values,
     language: values.language === 'auto' ? detectStoryLanguage(values) : values.language,
@@ -61,7 +63,9 @@ function toStoryRequest(values) {
   };
 }
 
-export const storyFormSchema = z.preprocess(toStoryRequest, storyRequestSchema);
+export function createStoryFormSchema(corrections) {
+  return z.preprocess((values) => toStoryRequest(values, corrections), storyRequestSchema);
+}
 
 export function getFieldProps(form, name) {
   const error = form.formState.errors[name]?.message;

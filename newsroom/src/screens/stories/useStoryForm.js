@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useBsCorrections } from '../../state/calendar.js';
 import { useUnsavedEdits } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
-import { findChanges, storyFormSchema, toFormValues } from './storyForm.js';
+import { createStoryFormSchema, findChanges, toFormValues } from './storyForm.js';
 
 const createIdempotencyKey = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 const isEmpty = (changes) => Object.keys(changes).length === 0;
@@ -14,7 +15,8 @@ export function useStoryForm(story) {
   const savedValues = useMemo(() => toFormValues(story), [story]);
   const [edits, setEdits, clearEdits] = useUnsavedEdits(`story:${story?.id ?? 'new'}`);
   const [restoredKey] = useState(edits?.idempotencyKey);
-  const form = useSchemaForm(storyFormSchema, { defaultValues: edits?.values ?? savedValues });
+  const schema = createStoryFormSchema(useBsCorrections());
+  const form = useSchemaForm(schema, { defaultValues: edits?.values ?? savedValues });
   const { reset, watch } = form;
   const version = story?.version;
 
