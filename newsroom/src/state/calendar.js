@@ -20,15 +20,16 @@ export const useCalendarYear = (year) =>
 /** Returns the `corrections` argument of rules/bikramSambat.js. */
 export const useBsCorrections = () => useCalendarIndex().data?.corrections;
 
-export const useSaveEvent = () => useDeskMutation(saveEvent, { successMessage: 'Event saved' });
+export const useSaveEvent = ({ onSaved }) =>
+  useDeskMutation(saveEvent, { successMessage: 'Event saved', onSaved });
 export const useDeleteEvent = () =>
   useDeskMutation(deleteEvent, { successMessage: 'Event deleted' });
 export const useSaveTithi = () => useDeskMutation(putTithi, { successMessage: 'Tithi saved' });
-export const useSaveDayOffRule = () =>
-  useDeskMutation(putDayOffRule, { successMessage: 'Days off saved' });
+export const useSaveDayOffRule = ({ onSaved }) =>
+  useDeskMutation(putDayOffRule, { successMessage: 'Days off saved', onSaved });
 export const useDeleteDayOffRule = () =>
   useDeskMutation(deleteDayOffRule, { successMessage: 'Change deleted' });
-export const useConfirmBsYear = () =>
-  useDeskMutation(putBsYear, { successMessage: 'Month lengths confirmed' });
-export const useResetBsYear = () =>
-  useDeskMutation(deleteBsYear, { successMessage: 'Default month lengths restored' });
+export const useConfirmBsYear = ({ onSaved }) =>
+  useDeskMutation(putBsYear, { successMessage: 'Month lengths confirmed', onSaved });
+export const useResetBsYear = ({ onSaved }) =>
+  useDeskMutation(deleteBsYear, { successMessage: 'Default month lengths restored', onSaved });

@@ -21,7 +21,7 @@ export const useOverrides = () =>
 
 export const usePublishReadings = ({ onSaved }) =>
   useDeskMutation(patchReadings, { successMessage: 'Horoscopes published', onSaved });
-export const useSaveOverride = () =>
-  useDeskMutation(putOverride, { successMessage: 'Compatibility saved' });
-export const useDeleteOverride = () =>
-  useDeskMutation(deleteOverride, { successMessage: 'Default restored' });
+export const useSaveOverride = ({ onSaved }) =>
+  useDeskMutation(putOverride, { successMessage: 'Compatibility saved', onSaved });
+export const useDeleteOverride = ({ onSaved }) =>
+  useDeskMutation(deleteOverride, { successMessage: 'Default restored', onSaved });

@@ -11,10 +11,10 @@ export const useMemes = () => usePagedList(['memes'], fetchMemes);
 
 export const useUploadMemeImage = () => useDeskMutation(uploadMemeImage);
 
-export const useCreateMeme = () =>
-  useDeskMutation(createMeme, { successMessage: 'Meme published' });
+export const useCreateMeme = ({ onSaved }) =>
+  useDeskMutation(createMeme, { successMessage: 'Meme published', onSaved });
 
-export const useUpdateMeme = (id) =>
-  useDeskMutation((body) => updateMeme(id, body), { successMessage: 'Description saved' });
+export const useUpdateMeme = (id, { onSaved }) =>
+  useDeskMutation((body) => updateMeme(id, body), { successMessage: 'Description saved', onSaved });
 
 export const useDeleteMeme = () => useDeskMutation(deleteMeme, { successMessage: 'Meme deleted' });

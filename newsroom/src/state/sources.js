@@ -7,8 +7,10 @@ export const useSources = () =>
   useQuery({ queryKey: ['sources'], queryFn: api.fetchSources, refetchInterval: MINUTE_MS });
 
 /** Creates a source when `id` is undefined. */
-export const useSaveSource = (id) =>
-  useDeskMutation((input) => (id ? api.updateSource(id, input) : api.createSource(input)));
+export const useSaveSource = (id, { onSaved } = {}) =>
+  useDeskMutation((input) => (id ? api.updateSource(id, input) : api.createSource(input)), {
+    onSaved,
+  });
 
 export const useCheckSource = () => useDeskMutation(api.checkSource);
 

@@ -1,5 +1,5 @@
 import { useLocalStorage } from '@mantine/hooks';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { get } from 'react-hook-form';
 import { useSessionStore } from '../services/sessionStore.js';
 
@@ -17,12 +17,16 @@ export function useUnsavedEdits(name) {
   });
 }
 
+// An input holds text even where its default is a number or null.
+const toInputText = (value) => String(value ?? '');
+
 /**
  * Keeps the changed fields of a react-hook-form `form` as unsaved edits, and restores them when
- * the form mounts. Returns the function that discards them.
+ * the form mounts. `clearEdits` deletes the stored copy; `discardEdits` also resets the form.
  */
 export function useUnsavedFields(form, name) {
   const [fields, setFields, clearFields] = useUnsavedEdits(name);
+  const [isRestored, setIsRestored] = useState(Object.keys(fields ?? {}).length > 0);
   const { watch } = form;
   const { defaultValues } = form.formState;
 
@@ -33,16 +37,28 @@ export function useUnsavedFields(form, name) {
   });
   useEffect(() => restoreFields(), []);
 
+  // useForm applies a changed `values` option in its own effect, field by field. Resubscribing on
+  // every render skips those updates, which are not edits.
   useEffect(() => {
     const subscription = watch((values, { name: path }) => {
       // A reset has no field name.
       if (!path) return;
       const value = get(values, path);
-      const isChanged = value !== get(defaultValues, path);
+      const isChanged = toInputText(value) !== toInputText(get(defaultValues, path));
       setFields((previous) => ({ ...previous, [path]: isChanged ? value : undefined }));
     });
     return () => subscription.unsubscribe();
-  }, [watch, setFields, defaultValues]);
+  });
 
-  return clearFields;
+  function clearEdits() {
+    clearFields();
+    setIsRestored(false);
+  }
+
+  function discardEdits() {
+    form.reset(undefined, { keepDirtyValues: false });
+    clearEdits();
+  }
+
+  return { isRestored, clearEdits, discardEdits };
 }

@@ -14,7 +14,9 @@ import { convertAdToBs } from '@sarsarti/rules/bikramSambat.js';
 import { formatAdDate, formatBsDate, WEEKDAY_NAMES } from '@sarsarti/rules/dateFormats.js';
 import { createDayOffRuleFormSchema } from '@sarsarti/rules/schemas/dayOffRuleForm.js';
 import DestructiveButton from '../../components/DestructiveButton.jsx';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { useDeleteDayOffRule, useSaveDayOffRule } from '../../state/calendar.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 function RuleRow({ rule: { startsOn, weekdays }, corrections }) {
@@ -40,18 +42,20 @@ function RuleRow({ rule: { startsOn, weekdays }, corrections }) {
 }
 
 function RuleForm({ corrections }) {
-  const saveRule = useSaveDayOffRule();
   const form = useSchemaForm(createDayOffRuleFormSchema(corrections), {
     defaultValues: { startsOn: '', weekdays: [] },
   });
+  const unsaved = useUnsavedFields(form, 'daysOff');
+  const saveRule = useSaveDayOffRule({ onSaved: unsaved.discardEdits });
   const { errors } = form.formState;
   const submit = form.handleSubmit((rule) =>
-    saveRule.mutate(rule, { onSuccess: () => form.reset(), onError: form.showServerErrors }),
+    saveRule.mutate(rule, { onError: form.showServerErrors }),
   );
 
   return (
     <Stack component="form" onSubmit={submit}>
       <Title order={2}>Change the days off</Title>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <TextInput
         label="From"
         description="In BS or AD. Earlier dates keep their days off."

@@ -1,7 +1,9 @@
 import { Button, Checkbox, NativeSelect, Stack, TextInput } from '@mantine/core';
 import { HOLIDAY_SCOPE_NAMES, HOLIDAY_SCOPES } from '@sarsarti/rules/calendar.js';
 import { eventRequestSchema } from '@sarsarti/rules/schemas/calendar.js';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { useSaveEvent } from '../../state/calendar.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 const SCOPE_OPTIONS = HOLIDAY_SCOPES.map((value) => ({
@@ -10,8 +12,9 @@ const SCOPE_OPTIONS = HOLIDAY_SCOPES.map((value) => ({
 }));
 
 export default function EventForm({ event, onSaved }) {
-  const saveEvent = useSaveEvent();
   const form = useSchemaForm(eventRequestSchema, { defaultValues: event });
+  const unsaved = useUnsavedFields(form, `event:${event.id ?? event.bsDate}`);
+  const saveEvent = useSaveEvent({ onSaved: unsaved.clearEdits });
   const getFieldProps = (name) => ({
     ...form.register(name),
     error: form.formState.errors[name]?.message,
@@ -25,6 +28,7 @@ export default function EventForm({ event, onSaved }) {
 
   return (
     <Stack component="form" onSubmit={submit}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <TextInput label="Name in Nepali" lang="ne" data-autofocus {...getFieldProps('nameNe')} />
       <TextInput label="Name in English" {...getFieldProps('nameEn')} />
       <TextInput label="BS date" {...getFieldProps('bsDate')} />

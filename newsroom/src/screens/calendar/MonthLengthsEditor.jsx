@@ -13,16 +13,19 @@ import {
 import { convertBsToAd, getMonthLengths, isYearConfirmed } from '@sarsarti/rules/bikramSambat.js';
 import { BS_MONTH_NAMES, formatAdDate } from '@sarsarti/rules/dateFormats.js';
 import { bsYearRequestSchema } from '@sarsarti/rules/schemas/calendar.js';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { useConfirmBsYear, useResetBsYear } from '../../state/calendar.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 import YearSelect from './YearSelect.jsx';
 
 function MonthLengthsForm({ year, corrections }) {
-  const confirmYear = useConfirmBsYear();
-  const resetYear = useResetBsYear();
   const form = useSchemaForm(bsYearRequestSchema, {
     values: { monthLengths: getMonthLengths(year, corrections) },
   });
+  const unsaved = useUnsavedFields(form, `monthLengths:${year}`);
+  const confirmYear = useConfirmBsYear({ onSaved: unsaved.clearEdits });
+  const resetYear = useResetBsYear({ onSaved: unsaved.discardEdits });
   const errors = form.formState.errors.monthLengths;
   const yearError = errors?.message ?? errors?.root?.message;
   const typedLengths = bsYearRequestSchema.safeParse(form.watch()).data?.monthLengths;
@@ -38,6 +41,7 @@ function MonthLengthsForm({ year, corrections }) {
 
   return (
     <Stack component="form" onSubmit={submit}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <SimpleGrid cols={{ base: 2, sm: 3, md: 4 }}>
         {BS_MONTH_NAMES.en.map((name, index) => (
           <TextInput

@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { fromNepalTime, toNepalDate, toNepalTime } from '@sarsarti/rules/nepalTime.js';
 import { allowDevanagariDigits, dateSchema } from '@sarsarti/rules/schemas/common.js';
 import { newMatchSchema } from '@sarsarti/rules/schemas/match.js';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { getNowMs } from '../../state/clock.js';
 import { useSaveMatch } from '../../state/matches.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 import MatchField from './MatchField.jsx';
 
@@ -25,7 +27,6 @@ const formSchema = newMatchSchema
 
 /** Adds a match or, given `match`, changes its teams, time and captions. */
 export default function FixtureForm({ match, onDone }) {
-  const saveMatch = useSaveMatch(match?.id);
   const startsAt = match?.startsAt ?? getNowMs();
   const form = useSchemaForm(formSchema, {
     defaultValues: {
@@ -35,12 +36,15 @@ export default function FixtureForm({ match, onDone }) {
       time: toNepalTime(startsAt),
     },
   });
+  const unsaved = useUnsavedFields(form, `match:${match?.id ?? 'new'}`);
+  const saveMatch = useSaveMatch(match?.id, { onSaved: unsaved.clearEdits });
   const handleSubmit = form.handleSubmit((fields) =>
     saveMatch.mutate(fields, { onSuccess: onDone, onError: form.showServerErrors }),
   );
 
   return (
     <Stack component="form" noValidate onSubmit={handleSubmit}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <SimpleGrid cols={2}>
         <MatchField form={form} name="teams.0" label="First team" data-autofocus />
         <MatchField form={form} name="teams.1" label="Second team" />

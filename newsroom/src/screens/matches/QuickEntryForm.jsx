@@ -1,13 +1,16 @@
 import { Alert, Button, NativeSelect, SimpleGrid, Stack } from '@mantine/core';
 import { quickEntrySchema } from '@sarsarti/rules/schemas/match.js';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { useSaveMatch } from '../../state/matches.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 import MatchField from './MatchField.jsx';
 import { STATUS_OPTIONS } from './StatusBadge.jsx';
 
 export default function QuickEntryForm({ match, onDone }) {
-  const saveMatch = useSaveMatch(match.id);
   const form = useSchemaForm(quickEntrySchema, { defaultValues: match });
+  const unsaved = useUnsavedFields(form, `quickEntry:${match.id}`);
+  const saveMatch = useSaveMatch(match.id, { onSaved: unsaved.clearEdits });
   const { dirtyFields } = form.formState;
 
   // Only edited fields are sent, so a new status text cannot put back a score that has moved on.
@@ -19,6 +22,7 @@ export default function QuickEntryForm({ match, onDone }) {
 
   return (
     <Stack component="form" noValidate onSubmit={form.handleSubmit(saveEditedFields)}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       {match.liveSummary && (
         <Alert>This match is scored ball by ball. What you type lasts until the next ball.</Alert>
       )}

@@ -3,19 +3,23 @@ import { useDisclosure } from '@mantine/hooks';
 import { getRenditionUrl } from '@sarsarti/rules/images.js';
 import { memeTextSchema } from '@sarsarti/rules/schemas/meme.js';
 import DestructiveButton from '../../components/DestructiveButton.jsx';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { getToday } from '../../state/clock.js';
 import { useDeleteMeme, useUpdateMeme } from '../../state/memes.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { formatTimestamp } from '../../utils/timestampLabels.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 function AltTextForm({ meme, onSaved }) {
   const form = useSchemaForm(memeTextSchema, { defaultValues: { altText: meme.altText } });
-  const update = useUpdateMeme(meme.id);
+  const unsaved = useUnsavedFields(form, `meme:${meme.id}`);
+  const update = useUpdateMeme(meme.id, { onSaved: unsaved.clearEdits });
   return (
     <Stack
       component="form"
       onSubmit={form.handleSubmit((request) => update.mutate(request, { onSuccess: onSaved }))}
     >
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <Textarea
         label="Description"
         rows={5}

@@ -14,7 +14,9 @@ import { mdiImagePlusOutline } from '@mdi/js';
 import { useRef } from 'react';
 import { memeRequestSchema } from '@sarsarti/rules/schemas/meme.js';
 import Icon from '../../components/Icon.jsx';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { useCreateMeme, useUploadMemeImage } from '../../state/memes.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 
 /** Takes a chosen, dropped or pasted file, and previews `imageUrl`. */
@@ -68,8 +70,9 @@ function ImageField({ imageUrl, error, isUploading, onSelect }) {
 
 export default function MemeForm() {
   const form = useSchemaForm(memeRequestSchema, { defaultValues: { imageUrl: '', altText: '' } });
+  const unsaved = useUnsavedFields(form, 'meme:new');
+  const creation = useCreateMeme({ onSaved: unsaved.discardEdits });
   const upload = useUploadMemeImage();
-  const creation = useCreateMeme();
   const { errors } = form.formState;
 
   function uploadImage(file) {
@@ -79,7 +82,7 @@ export default function MemeForm() {
   }
 
   function publishMeme(request) {
-    creation.mutate(request, { onSuccess: () => form.reset(), onError: form.showServerErrors });
+    creation.mutate(request, { onError: form.showServerErrors });
   }
 
   return (
@@ -92,6 +95,7 @@ export default function MemeForm() {
           onSelect={uploadImage}
         />
         <Stack>
+          {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
           <Textarea
             label="Description"
             description="Read aloud to readers who cannot see the picture. Include the words on it."

@@ -36,10 +36,10 @@ function getOptionsMessage(error) {
 /** `id` is undefined for a new poll. `defaultValues.options` has one option per line. */
 export default function PollForm({ id, defaultValues, onSaved }) {
   const form = useSchemaForm(pollFormSchema, { defaultValues });
-  const clearUnsavedFields = useUnsavedFields(form, `poll:${id ?? 'new'}`);
+  const { clearEdits } = useUnsavedFields(form, `poll:${id ?? 'new'}`);
   const mutation = useSavePoll(id, {
     onSaved() {
-      clearUnsavedFields();
+      clearEdits();
       onSaved();
     },
   });

@@ -66,16 +66,11 @@ export default function RateForm({ kind, desk }) {
     values: buildFormValues(kind, desk),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const clearUnsavedFields = useUnsavedFields(form, `rates:${kind}:${desk.date}`);
+  const { discardEdits } = useUnsavedFields(form, `rates:${kind}:${desk.date}`);
   const publication = usePublishRates({ onSaved: discardEdits });
   const { errors, dirtyFields } = form.formState;
   const isEdited = Boolean(dirtyFields.rates?.some(Boolean));
   const formError = errors.rates?.root ?? errors.rates;
-
-  function discardEdits() {
-    form.reset(undefined, { keepDirtyValues: false });
-    clearUnsavedFields();
-  }
 
   const sendRates = (request) => publication.mutate(request, { onError: form.showServerErrors });
 

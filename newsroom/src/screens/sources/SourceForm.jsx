@@ -3,8 +3,10 @@ import {
   DEFAULT_POLL_INTERVAL_MINUTES,
   sourceRequestSchema,
 } from '@sarsarti/rules/schemas/source.js';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { CATEGORY_OPTIONS } from '../../components/story/categoryOptions.js';
 import { useSaveSource } from '../../state/sources.js';
+import { useUnsavedFields } from '../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../utils/useSchemaForm.js';
 import { SOURCE_KINDS } from './sourceKinds.js';
 
@@ -19,7 +21,8 @@ const NEW_SOURCE = {
 export default function SourceForm({ source = NEW_SOURCE, onDone }) {
   const defaultValues = { ...source, category: source.category ?? 'national' };
   const form = useSchemaForm(sourceRequestSchema, { defaultValues });
-  const save = useSaveSource(source.id);
+  const unsaved = useUnsavedFields(form, `source:${source.id ?? 'new'}`);
+  const save = useSaveSource(source.id, { onSaved: unsaved.clearEdits });
   const kind = form.watch('kind');
   const getFieldProps = (name) => ({
     error: form.formState.errors[name]?.message,
@@ -33,6 +36,7 @@ export default function SourceForm({ source = NEW_SOURCE, onDone }) {
 
   return (
     <Stack component="form" noValidate onSubmit={form.handleSubmit(saveSource)}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <NativeSelect label="Kind" data={KIND_OPTIONS} {...getFieldProps('kind')} />
       <TextInput
         label="Name"

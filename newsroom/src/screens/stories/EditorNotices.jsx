@@ -1,5 +1,6 @@
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { Link } from 'react-router';
+import RestoredEditsNotice from '../../components/RestoredEditsNotice.jsx';
 import { FIELD_LABELS } from './storyForm.js';
 
 function formatFieldValue(value) {
@@ -60,15 +61,5 @@ export default function EditorNotices({ story, editing, save }) {
   if (editing.concurrentChanges) return <ConflictNotice story={story} editing={editing} />;
   if (save.error?.code === 'already_created')
     return <AlreadyCreatedNotice editing={editing} save={save} />;
-  if (!editing.isRestored) return null;
-  return (
-    <Alert py="xs">
-      <Group justify="space-between">
-        <Text size="sm">Your unsaved changes were restored.</Text>
-        <Button variant="default" onClick={editing.clearEdits}>
-          Discard my changes
-        </Button>
-      </Group>
-    </Alert>
-  );
+  return editing.isRestored && <RestoredEditsNotice onDiscard={editing.clearEdits} />;
 }

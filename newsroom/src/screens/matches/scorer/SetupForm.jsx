@@ -1,7 +1,9 @@
 import { Button, NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { z } from 'zod';
 import { matchSetupSchema, squadSchema } from '@sarsarti/rules/schemas/matchEvent.js';
+import RestoredEditsNotice from '../../../components/RestoredEditsNotice.jsx';
 import { useSaveSetup } from '../../../state/matches.js';
+import { useUnsavedFields } from '../../../state/unsavedEdits.js';
 import { useSchemaForm } from '../../../utils/useSchemaForm.js';
 import MatchField from '../MatchField.jsx';
 import { buildTeamOptions, splitNames } from './eventForms.js';
@@ -17,17 +19,19 @@ const formSchema = matchSetupSchema.extend({
 });
 
 export default function SetupForm({ scorebook, onDone }) {
-  const saveSetup = useSaveSetup(scorebook.id);
   const setup = scorebook.setup ?? DEFAULT_SETUP;
   const form = useSchemaForm(formSchema, {
     defaultValues: { ...setup, squads: setup.squads.map((names) => names.join('\n')) },
   });
+  const unsaved = useUnsavedFields(form, `matchSetup:${scorebook.id}`);
+  const saveSetup = useSaveSetup(scorebook.id, { onSaved: unsaved.clearEdits });
   const handleSubmit = form.handleSubmit((values) =>
     saveSetup.mutate(values, { onSuccess: onDone }),
   );
 
   return (
     <Stack component="form" noValidate onSubmit={handleSubmit}>
+      {unsaved.isRestored && <RestoredEditsNotice onDiscard={unsaved.discardEdits} />}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         {scorebook.teams.map((team, index) => (
           <MatchField
