@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 import { createStyleHook } from '../theme/theme.js';
@@ -20,9 +20,11 @@ export default function Picture({
   ...imageProps
 }) {
   const styles = useStyles();
+  // An image that is already on the device loads as fast as its placeholder would.
+  const [needsDownload] = useState(uri === null || /^https?:/.test(uri));
   const placeholderUri = useMemo(
-    () => placeholder && decodePlaceholder(placeholder),
-    [placeholder],
+    () => needsDownload && placeholder && decodePlaceholder(placeholder),
+    [needsDownload, placeholder],
   );
   return (
     <View style={[styles.frame, style]}>
