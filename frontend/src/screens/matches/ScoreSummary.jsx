@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import Icon from '../../components/Icon.jsx';
@@ -7,6 +8,7 @@ import { useLocale } from '../../i18n/useLocale.js';
 import { useNowMs } from '../../state/clock.js';
 import { createStyleHook } from '../../theme/theme.js';
 import { joinLabels } from '../../utils/joinLabels.js';
+import { useIosLiveRegion } from '../../utils/useAnnouncement.js';
 import { formatRunRates, formatStartTime, formatStatusText } from './matchLabels.js';
 import RecentBalls from './RecentBalls.jsx';
 import TeamScores from './TeamScores.jsx';
@@ -60,6 +62,7 @@ export default function ScoreSummary({ match }) {
   const nowMs = useNowMs();
   const { liveSummary } = match;
   const statusText = formatStatusText(locale, match, nowMs);
+  useIosLiveRegion([useIsFocused() && statusText]);
 
   return (
     <Panel style={styles.panel}>
