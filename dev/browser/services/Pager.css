@@ -1,17 +1,18 @@
 .pager {
+  --turn-duration: 220ms;
   flex: 1;
   min-height: 0;
   position: relative;
-  overflow: clip;
+  contain: strict;
   touch-action: none;
   user-select: none;
 }
 
 .pager-track {
-  position: absolute;
-  inset: 0;
+  height: 100%;
+  contain: size layout;
   will-change: transform;
-  transition: transform 220ms ease-out;
+  transition: transform var(--turn-duration) ease-out;
 }
 
 .pager-page {
@@ -23,4 +24,10 @@
 
 .pager-page:empty {
   display: none;
+}
+
+/* The delay lets a page slide out first. */
+.pager-page:not([data-current], [data-entering]) {
+  visibility: hidden;
+  transition: visibility 0s var(--turn-duration);
 }

@@ -1,5 +1,5 @@
 // A vertical pager driven by touch, mouse drag, wheel and arrow keys. Like the native pager, it
-// mounts every child, and moves between them without a React render.
+// mounts every child, paints only those on screen, and moves without a React render.
 import { Children, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import './Pager.css';
 
@@ -10,7 +10,17 @@ const WHEEL_BURST_GAP_MS = 80;
 const WHEEL_REPEAT_MS = 900;
 const STEPS_BY_KEY = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
 
+/** Moves the attribute `name` to the page at `index`, if there is one. */
+function markPage(track, name, index) {
+  const markedPage = track.querySelector(`:scope > [${name}]`);
+  if (markedPage === track.children[index]) return;
+  markedPage?.removeAttribute(name);
+  track.children[index]?.setAttribute(name, '');
+}
+
 function moveTrack(track, index, dragOffset = 0) {
+  markPage(track, 'data-current', index);
+  markPage(track, 'data-entering', index - Math.sign(dragOffset));
   track.style.transform = `translateY(calc(${-index * 100}% + ${dragOffset}px))`;
   track.style.transition = dragOffset === 0 ? '' : 'none';
 }
@@ -24,9 +34,6 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
 
   function setPage(newIndex) {
     if (newIndex < 0 || newIndex > lastIndex) return;
-    const pages = trackRef.current.children;
-    pages[indexRef.current].inert = true;
-    pages[newIndex].inert = false;
     indexRef.current = newIndex;
     moveTrack(trackRef.current, newIndex);
     onIndexChange(newIndex);
@@ -103,7 +110,7 @@ export default function Pager({ ref, initialIndex, onIndexChange, children }) {
       >
         {Children.map(children, (page, index) => (
           <div
-            inert={index !== initialIndex}
+            data-current={index === initialIndex ? '' : undefined}
             className="pager-page"
             style={{ top: `${index * 100}%` }}
           >

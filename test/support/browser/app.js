@@ -1,11 +1,7 @@
 // Gestures and locators for the app's pages.
 
 export const getCurrentPage = (page) =>
-  page
-    .getByTestId('pager')
-    .locator('visible=true')
-    .last()
-    .locator(':scope > div > div:not([inert])');
+  page.getByTestId('pager').locator('visible=true').last().locator(':scope > div > [data-current]');
 export const getCurrentTitle = (page) => getCurrentPage(page).getByTestId('card-title');
 export const getReaction = (page, name) =>
   page.getByRole('checkbox', { name: new RegExp(`^${name},`) });
