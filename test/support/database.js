@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
 import { glob } from 'tinyglobby';
 import { applyJobQueueMigrations } from '../../backend/src/adapters/migrations.js';
 import {
@@ -18,10 +19,17 @@ export async function createEmptyDatabase() {
 }
 
 /** Executes the migration files directly, which is seconds faster than starting the Prisma CLI. */
+export async function executeMigrations(databaseUrl, isSelected = () => true) {
+  const paths = await glob('*/migration.sql', { cwd: MIGRATIONS_DIRECTORY, absolute: true });
+  for (const path of paths.sort()) {
+    const name = basename(dirname(path));
+    if (isSelected(name)) await executeSql(databaseUrl, await readFile(path, 'utf8'));
+  }
+}
+
 export async function createMigratedDatabase() {
   const database = await createEmptyDatabase();
-  const paths = await glob('*/migration.sql', { cwd: MIGRATIONS_DIRECTORY, absolute: true });
-  for (const path of paths.sort()) await executeSql(database.url, await readFile(path, 'utf8'));
+  await executeMigrations(database.url);
   await applyJobQueueMigrations(database.url);
   return database;
 }
