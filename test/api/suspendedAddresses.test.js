@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+import { assignRole } from '../../backend/src/lib/staff.js';
 import { postSignIn, requestCredential } from '../support/signInCodes.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -64,6 +65,11 @@ describe('the address of an account that was deleted while suspended', () => {
     const admin = await server.createUser({ role: 'admin' });
     const { body } = await admin.post('/desk/staff', { address, role: 'editor' }).expect(409);
     assert.equal(body.error.code, 'member_suspended');
+  });
+
+  it("is active if the operator's command adds it to the staff", async () => {
+    await assignRole(server.services, { address, role: 'admin', actor: null });
+    assert.equal((await registerAgain()).user.status, 'active');
   });
 
   it('is not stored as plain text', async () => {

@@ -34,7 +34,8 @@ export function assignRole(services, { address, role, actor }) {
     if (existingUser?.status === 'suspended' && role !== 'member') {
       throw createAddressConflict('member_suspended', 'Reinstate this suspended member first.');
     }
-    if (await isSuspendedAddress(transaction, address)) {
+    // The operator's command, which has no actor and no APP_SECRET, overrides such a suspension.
+    if (actor && (await isSuspendedAddress(transaction, address))) {
       const message =
         'This address is suspended. Ask its owner to sign in to the app, then reinstate them.';
       throw createAddressConflict('member_suspended', message);

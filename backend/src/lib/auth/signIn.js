@@ -22,7 +22,7 @@ export async function signIn(services, { credential, termsAcceptedAt, deviceId }
       update: { termsAcceptedAt: acceptedAt },
     });
     const wasSuspended = await deleteSuspendedAddress(transaction, credential.address);
-    if (wasSuspended) {
+    if (wasSuspended && user.role === 'member') {
       await setMemberStatus(transaction, { actor: null, id: user.id, status: 'suspended' });
     }
     if (deviceId) {
