@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 import fc from 'fast-check';
-import { RECENT_WINDOW_SIZE } from '../../backend/src/lib/search/storySearch.js';
+import {
+  MAX_CANDIDATE_COUNT,
+  RECENT_WINDOW_SIZE,
+} from '../../backend/src/lib/search/matchQueries.js';
 import { updateStoryRecord } from '../../backend/src/lib/stories/storyRecords.js';
 import { insertStories, insertStory } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -141,6 +144,18 @@ describe('GET /search', () => {
       assert.deepEqual(await searchTitles('cricket'), ['Cricket']);
     });
 
+    it('is found among more old stories with one of its words than are checked singly', async () => {
+      await server.db.$executeRaw`
+        INSERT INTO "Story" (id, kind, status, category, language, title, summary, "sourceName",
+          "publishedAt", "updatedAt", "searchVector")
+        SELECT 'old-' || number, kind, status, category, language, title, summary, "sourceName",
+          "publishedAt", "updatedAt", "searchVector"
+        FROM "Story", generate_series(1, ${MAX_CANDIDATE_COUNT + 1}::int) number
+        WHERE title = 'Cricket'`;
+      await insertStory(server, { title: 'Cricket final', publishedAt: new Date('2020-01-01') });
+      assert.deepEqual(await searchTitles('cricket final'), ['Cricket final']);
+    });
+
     it('ranks above a full page of newer loose matches', async () => {
       await insertStories(server, 25, { title: 'क्रिकेट' });
       assert.deepEqual(await searchTitles('cricket'), ['Cricket', ...Array(19).fill('क्रिकेट')]);
@@ -179,6 +194,12 @@ describe('GET /search', () => {
       await insertStory(server, { title: 'Final vote', category: 'politics' });
       await insertStory(server, { title: 'Final over', category: 'sports' });
       assert.deepEqual(await searchTitles('final', { category: 'sports' }), ['Final over']);
+    });
+
+    it('limits the results of several words to a category', async () => {
+      await insertStory(server, { title: 'Final day vote', category: 'politics' });
+      await insertStory(server, { title: 'Final day over', category: 'sports' });
+      assert.deepEqual(await searchTitles('final day', { category: 'sports' }), ['Final day over']);
     });
 
     it("includes a member's brief news under Community", async () => {

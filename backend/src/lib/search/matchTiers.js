@@ -32,17 +32,30 @@ const TIERS = [
   (word) => listSpellings(word).map(toSkeletonLexeme).filter(Boolean).map(matchLexeme),
 ];
 
+const listQueryWords = (text) => extractWords(text).slice(0, MAX_QUERY_WORDS);
+const matchWord = (word, tiers) => matchAny(tiers.flatMap((listOperands) => listOperands(word)));
+
 function buildCumulativeQuery(words, tierIndex) {
   const tiers = TIERS.slice(0, tierIndex + 1);
-  const matchWord = (word) => matchAny(tiers.flatMap((listOperands) => listOperands(word)));
-  return matchAny(listSegmentations(words).map((segments) => matchAll(segments.map(matchWord))));
+  const matchSegments = (segments) => matchAll(segments.map((word) => matchWord(word, tiers)));
+  return matchAny(listSegmentations(words).map(matchSegments));
 }
 
 /** Returns tsqueries in rank order, each wider than the last. Text without words gives none. */
 export function buildTierQueries(text) {
-  const words = extractWords(text).slice(0, MAX_QUERY_WORDS);
+  const words = listQueryWords(text);
   if (words.length === 0) return [];
   return TIERS.map((tier, tierIndex) => buildCumulativeQuery(words, tierIndex));
+}
+
+/** Returns, for each word of `text`, a tsquery that every match of the whole text satisfies. */
+export function buildWordQueries(text) {
+  const words = listQueryWords(text);
+  const segments = listSegmentations(words).flat();
+  return words.map((word) => {
+    const compounds = segments.filter((segment) => segment.includes(word));
+    return matchAny(compounds.map((compound) => matchWord(compound, TIERS)));
+  });
 }
 
 /** Narrows `tsquery` to a feed category, so that the GIN index applies that filter too. */

@@ -1,70 +1,26 @@
 // Lists matching stories tier by tier, newest first within a tier. A tier with many matches is read
 // from the newest stories, because the GIN index returns matches unordered and all at once. The
 // tiers with few matches are read from that index.
-import { Prisma } from '@prisma/client';
-import { buildPage, decodeCursor, PAGE_SIZE } from '../pagination.js';
-import { buildCategoryFilter, buildCursorFilter } from '../stories/feed.js';
+import { buildPage, decodeCursor } from '../pagination.js';
+import { findVisibleStoriesByIds } from '../stories/visibleStories.js';
 import {
-  buildVisibilityFilter,
-  findVisibleStoriesByIds,
-  NEWEST_FIRST,
-} from '../stories/visibleStories.js';
-import {
-  buildTierExpression,
-  buildTierQueries,
-  buildTsqueryFilter,
-  restrictToCategory,
-} from './matchTiers.js';
+  findCandidateIds,
+  findIndexedMatches,
+  findRecentMatchesInLaterTiers,
+  findRecentMatchesInStartTier,
+  isRare,
+  MATCH_LIMIT,
+} from './matchQueries.js';
+import { buildTierQueries, buildWordQueries } from './matchTiers.js';
 
-const { sql, raw } = Prisma;
-
-export const RECENT_WINDOW_SIZE = 5000;
-const MATCH_LIMIT = PAGE_SIZE + 1;
-
-// The size is a literal, because a generic plan assumes that LIMIT $1 keeps a tenth of the table.
-function buildRecentWindow(category, keysetCursor) {
-  return sql`
-    SELECT * FROM "Story" story
-    WHERE story.status = 'published' AND ${buildCategoryFilter(category)}
-      AND ${buildCursorFilter(keysetCursor)}
-    ORDER BY ${NEWEST_FIRST} LIMIT ${raw(String(RECENT_WINDOW_SIZE))}`;
+// The index reads every entry under a common word's prefix, so only the rare word is looked up.
+async function findMatchesByRareWord(services, criteria, wordQuery) {
+  const hasOtherWords = criteria.wordQueries.length > 1;
+  const candidateIds = hasOtherWords ? await findCandidateIds(services, criteria, wordQuery) : null;
+  return findIndexedMatches(services, { ...criteria, candidateIds });
 }
 
-function findRecentMatchesInStartTier({ db }, { viewer, tierQueries, category, start }) {
-  return db.$queryRaw`
-    SELECT story.id, story."publishedAt", ${start.tierIndex}::int AS "tierIndex"
-    FROM (${buildRecentWindow(category, start.keysetCursor)}) story
-    WHERE ${buildTierExpression(tierQueries.slice(0, start.tierIndex + 1))} = ${start.tierIndex}
-      AND ${buildVisibilityFilter(viewer)}
-    ORDER BY ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
-}
-
-function findRecentMatchesInLaterTiers({ db }, { viewer, tierQueries, category, start }, limit) {
-  const tierExpression = buildTierExpression(tierQueries);
-  return db.$queryRaw`
-    SELECT story.id, story."publishedAt", ${tierExpression} AS "tierIndex"
-    FROM (${buildRecentWindow(category, null)}) story
-    WHERE ${buildTsqueryFilter(tierQueries.at(-1))} AND ${tierExpression} > ${start.tierIndex}
-      AND ${buildVisibilityFilter(viewer)}
-    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${limit}`;
-}
-
-// MATERIALIZED keeps the planner from scanning the whole table in date order instead of the index.
-function findIndexedMatches({ db }, { viewer, tierQueries, category, start }) {
-  return db.$queryRaw`
-    WITH match AS MATERIALIZED (
-      SELECT id, status, "authorId", "publishedAt", ${buildTierExpression(tierQueries)} AS "tierIndex"
-      FROM "Story" story
-      WHERE ${buildTsqueryFilter(restrictToCategory(tierQueries.at(-1), category))}
-    )
-    SELECT story.id, story."publishedAt", "tierIndex" FROM match story
-    WHERE ${buildVisibilityFilter(viewer)} AND ("tierIndex" > ${start.tierIndex}
-      OR ("tierIndex" = ${start.tierIndex} AND ${buildCursorFilter(start.keysetCursor)}))
-    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
-}
-
-/** Returns the matches after `criteria.start` in rank order; more than a page, if there are more. */
-async function findMatches(services, criteria) {
+async function findMatchesOfCommonWords(services, criteria) {
   const startMatches = await findRecentMatchesInStartTier(services, criteria);
   const missingCount = MATCH_LIMIT - startMatches.length;
   if (missingCount === 0) return startMatches;
@@ -81,6 +37,16 @@ async function findMatches(services, criteria) {
   ];
 }
 
+/** Returns the matches after `criteria.start` in rank order; more than a page, if there are more. */
+async function findMatches(services, criteria) {
+  for (const wordQuery of criteria.wordQueries) {
+    if (await isRare(services, criteria, wordQuery)) {
+      return findMatchesByRareWord(services, criteria, wordQuery);
+    }
+  }
+  return findMatchesOfCommonWords(services, criteria);
+}
+
 /** A search cursor is a tier index and a keyset cursor, so new stories cannot shift a page. */
 function decodeSearchCursor(cursor) {
   if (!cursor) return { tierIndex: 0, keysetCursor: null };
@@ -95,7 +61,14 @@ export async function searchStories(services, { viewer, text, category, cursor }
   const tierQueries = buildTierQueries(text);
   if (tierQueries.length === 0) return { items: [], nextCursor: null };
 
-  const matches = await findMatches(services, { viewer, tierQueries, category, start });
+  const wordQueries = buildWordQueries(text);
+  const matches = await findMatches(services, {
+    viewer,
+    tierQueries,
+    wordQueries,
+    category,
+    start,
+  });
   const { items, nextCursor } = buildPage(matches, 'publishedAt', (match) => match);
   const ids = items.map((match) => match.id);
   return {

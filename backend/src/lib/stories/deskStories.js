@@ -3,8 +3,8 @@ import { Prisma } from '@prisma/client';
 import { buildImageUrl } from '@sarsarti/rules/images.js';
 import { NotFoundError } from '../errors.js';
 import { decodeCursor, findPage, PAGE_SIZE } from '../pagination.js';
+import { RECENT_WINDOW_SIZE } from '../search/matchQueries.js';
 import { buildMatchFilter } from '../search/matchTiers.js';
-import { RECENT_WINDOW_SIZE } from '../search/storySearch.js';
 import { STORY_IMAGES_INCLUDE } from './storyRecords.js';
 
 const { sql, empty, raw } = Prisma;
