@@ -1,14 +1,15 @@
 // Rate limits counted in PostgreSQL, so they hold across server processes.
 // A limit is { name, maxCount, windowSeconds }.
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimitError } from '../lib/errors.js';
+import { BatchedRateLimiter } from './batchedRateLimiter.js';
 
 export function createRateLimiter(pool) {
   const limiters = new Map();
 
   function getLimiter({ name, maxCount, windowSeconds }) {
     if (!limiters.has(name)) {
-      const limiter = new RateLimiterPostgres({
+      const limiter = new BatchedRateLimiter({
         storeClient: pool,
         storeType: 'pool',
         tableName: 'RateLimit',
