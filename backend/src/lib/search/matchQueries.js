@@ -29,18 +29,14 @@ export function findRecentMatchesInStartTier({ db }, { viewer, tierQueries, cate
     ORDER BY ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
 }
 
-export function findRecentMatchesInLaterTiers(
-  { db },
-  { viewer, tierQueries, category, start },
-  limit,
-) {
+export function findRecentMatchesInLaterTiers({ db }, { viewer, tierQueries, category, start }) {
   const tierExpression = buildTierExpression(tierQueries);
   return db.$queryRaw`
     SELECT story.id, story."publishedAt", ${tierExpression} AS "tierIndex"
     FROM (${buildRecentWindow(category, null)}) story
     WHERE ${buildTsqueryFilter(tierQueries.at(-1))} AND ${tierExpression} > ${start.tierIndex}
       AND ${buildVisibilityFilter(viewer)}
-    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${limit}`;
+    ORDER BY "tierIndex", ${NEWEST_FIRST} LIMIT ${MATCH_LIMIT}`;
 }
 
 /** Whether the recent window has less than a page of stories that match `tsquery`. */

@@ -21,11 +21,17 @@ async function findMatchesByRareWord(services, criteria, wordQuery) {
 }
 
 async function findMatchesOfCommonWords(services, criteria) {
-  const startMatches = await findRecentMatchesInStartTier(services, criteria);
+  // Several words seldom fill a page from one tier, so their second scan starts with the first.
+  const [startMatches, prefetchedMatches] = await Promise.all([
+    findRecentMatchesInStartTier(services, criteria),
+    criteria.wordQueries.length > 1 ? findRecentMatchesInLaterTiers(services, criteria) : null,
+  ]);
   const missingCount = MATCH_LIMIT - startMatches.length;
   if (missingCount === 0) return startMatches;
 
-  const laterMatches = await findRecentMatchesInLaterTiers(services, criteria, missingCount);
+  const recentMatches =
+    prefetchedMatches ?? (await findRecentMatchesInLaterTiers(services, criteria));
+  const laterMatches = recentMatches.slice(0, missingCount);
   if (laterMatches.length < missingCount) return findIndexedMatches(services, criteria);
 
   // The page is full, but older stories in closer tiers rank above its last tier.
