@@ -34,11 +34,14 @@ export async function findLatestRates({ db }, { codes, date, count = 1 }) {
   return rows.map(fromPriceRow);
 }
 
-/** Returns each code's rate in force on `date` and all its later ones, oldest first. */
-export async function findRatesSince(services, { codes, date }) {
+/** Returns each code's rate in force on `date` and its later ones to any `lastDate`, oldest first. */
+export async function findRatesSince(services, { codes, date, lastDate }) {
   const ratesInForce = await findLatestRates(services, { codes, date });
   const laterRows = await services.db.rate.findMany({
-    where: { code: { in: codes }, date: { gt: toDateColumn(date) } },
+    where: {
+      code: { in: [...new Set(codes)] },
+      date: { gt: toDateColumn(date), lte: lastDate && toDateColumn(lastDate) },
+    },
     orderBy: { date: 'asc' },
   });
   return [...ratesInForce.toReversed(), ...laterRows.map(fromPriceRow)];

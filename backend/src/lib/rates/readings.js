@@ -4,18 +4,27 @@ import { pickPrices } from '@sarsarti/rules/rates/prices.js';
 import { getToday } from '../currentDate.js';
 import { toDateColumn } from '../dateColumns.js';
 import { getFingerprint, getRateKey, planEditorReadings, planSourceReadings } from './planning.js';
-import { deleteOutdatedCarryOvers, findRatesSince, saveRates } from './rateRecords.js';
+import {
+  deleteOutdatedCarryOvers,
+  findLatestRates,
+  findRatesSince,
+  saveRates,
+} from './rateRecords.js';
 
 export const TOO_FAR_AHEAD_MESSAGE = 'A rate can be dated tomorrow at the latest.';
 
 /** The bank and the oil corporation announce a price on the evening before it takes effect. */
 export const getLastAllowedDate = ({ clock }) => addDays(getToday(clock), 1);
 
-function findAffectedRates(services, readings) {
+/** Of the rates after the last reading, a plan only needs to know that one exists. */
+async function findAffectedRates(services, readings) {
   if (readings.length === 0) return [];
   const codes = readings.map((reading) => reading.code);
-  const [firstDate] = readings.map((reading) => reading.date).sort();
-  return findRatesSince(services, { codes, date: firstDate });
+  const dates = readings.map((reading) => reading.date).sort();
+  const lastDate = dates.at(-1);
+  const rates = await findRatesSince(services, { codes, date: dates[0], lastDate });
+  const newestRates = await findLatestRates(services, { codes, date: 'infinity' });
+  return [...rates, ...newestRates.filter((rate) => rate.date > lastDate)];
 }
 
 export async function loadSourcePlan(services, readings) {
