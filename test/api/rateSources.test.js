@@ -145,6 +145,15 @@ describe('rate sources', () => {
     assert.equal(await hasWarning('metal'), false);
   });
 
+  test('a jump on an earlier day is not held once a newer price is published', async () => {
+    await pollResponses(
+      buildDollarBody('152.00', '152.60', '2027-01-04'),
+      NORMAL_BODY,
+      buildDollarBody('182.39', '182.99', '2027-01-05'),
+    );
+    assert.deepEqual(await listHeld(), []);
+  });
+
   test('a reading polled twice is held once', async () => {
     await pollResponses(YESTERDAY_BODY, JUMP_BODY, JUMP_BODY);
     assert.equal((await listHeld()).length, 1);
