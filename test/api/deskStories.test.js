@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { HOUR_MS } from '@sarsarti/rules/nepalTime.js';
-import { RECENT_WINDOW_SIZE } from '../../backend/src/lib/search/storySearch.js';
+import { RECENT_WINDOW_SIZE } from '../../backend/src/lib/search/matchQueries.js';
 import { createImage, insertStories, insertStory } from '../support/stories.js';
 import { useTestServer } from '../support/useTestServer.js';
 
