@@ -23,11 +23,12 @@ function trackPendingRequests(page) {
 }
 
 /** Runs in the page. */
-async function isDomStable() {
+async function isPageStable() {
   const previousHtml = document.body.innerHTML;
   await new Promise((resolve) => requestAnimationFrame(resolve));
   await new Promise((resolve) => requestIdleCallback(resolve));
-  return document.body.innerHTML === previousHtml;
+  const hasTransition = document.getAnimations().some((item) => item instanceof CSSTransition);
+  return !hasTransition && document.body.innerHTML === previousHtml;
 }
 
 /** React Navigation remounts its screens for a URL it has not seen, which is faster than a reload. */
@@ -44,13 +45,13 @@ function createAppDriver(page, { server, language, ids }) {
   const pendingRequests = trackPendingRequests(page);
   const getControl = (role, key, values) => page.getByRole(role, { name: t(key, values) }).last();
 
-  /** Resolves once nothing is loading and a frame has passed without a change to the DOM. */
+  /** Resolves once nothing is loading and a frame has passed with no transition or DOM change. */
   async function waitUntilSettled() {
     await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0, {
       timeout: TIMEOUT_MS,
     });
     await expect(async () => {
-      expect(await page.evaluate(isDomStable)).toBe(true);
+      expect(await page.evaluate(isPageStable)).toBe(true);
       expect(pendingRequests.size).toBe(0);
     }).toPass({ intervals: [50], timeout: TIMEOUT_MS });
   }
