@@ -34,6 +34,11 @@ export function createTextSchema({ min = 1, max, maxWords }) {
     .meta({ minLength: min, maxLength: max });
 }
 
+/** Text of one line, in which each run of whitespace becomes one space. */
+export function createLineSchema(limits) {
+  return createTextSchema(limits).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
 /** Makes `schema` optional: a missing, null or blank value parses to null. */
 export function allowBlank(schema) {
   const convertBlank = (value) => (typeof value === 'string' && !value.trim() ? null : value);

@@ -7,6 +7,7 @@ import {
   allowBlank,
   allowDevanagariDigits,
   createIntegerSchema,
+  createLineSchema,
   createListSchema,
   createTextSchema,
   cursorSchema,
@@ -145,7 +146,7 @@ export const teamsSchema = z
     withMessages({ en: 'A team cannot play itself.' }, [1]),
   );
 
-export const captionSchema = allowBlank(createTextSchema({ max: 120 }));
+export const captionSchema = allowBlank(createLineSchema({ max: 120 }));
 
 export const newMatchSchema = z.object({
   teams: teamsSchema,

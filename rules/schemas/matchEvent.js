@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { DISMISSALS, EXTRA_TYPES, RETIREMENTS } from '../cricket/balls.js';
 import { BALLS_PER_OVER, MAX_WICKETS } from '../cricket/scores.js';
-import { allowBlank, createIntegerSchema, createTextSchema, idSchema } from './common.js';
+import { allowBlank, createIntegerSchema, createLineSchema, idSchema } from './common.js';
 import { withMessages } from './messages.js';
 
 export const MAX_MATCH_EVENTS = 1500;
@@ -19,9 +19,7 @@ export const RESULTS = {
   no_result: { label: 'No result' },
 };
 
-export const nameSchema = createTextSchema({ max: 60 }).overwrite((name) =>
-  name.replace(/\s+/g, ' '),
-);
+export const nameSchema = createLineSchema({ max: 60 });
 export const oversSchema = createIntegerSchema({ min: 1, max: MAX_OVERS });
 export const ballRunsSchema = createIntegerSchema({ min: 0, max: MAX_BALL_RUNS });
 export const runTotalSchema = createIntegerSchema({ min: 1, max: 999 });
@@ -90,7 +88,7 @@ export const EVENT_SCHEMAS = {
     kind: z.enum(Object.keys(RESULTS)),
     winnerIndex: allowBlank(teamIndexSchema),
     margin: allowBlank(runTotalSchema),
-    method: allowBlank(createTextSchema({ max: 30 })),
+    method: allowBlank(createLineSchema({ max: 30 })),
   })
     .refine(
       ({ kind, winnerIndex }) => Boolean(RESULTS[kind].hasWinner) === (winnerIndex !== null),

@@ -58,6 +58,13 @@ describe('a Cricsheet file', () => {
     });
   }
 
+  test('reads the same with other whitespace in its event name', () => {
+    for (const name of ['Test\u00a0Cup', 'Test  Cup', 'Test\tCup']) {
+      const text = buildText((file) => Object.assign(file.info.event, { name }));
+      assert.deepEqual(parseText(text), parseText(buildText()));
+    }
+  });
+
   const results = {
     'No result'(file) {
       file.info.outcome = { result: 'no result' };
