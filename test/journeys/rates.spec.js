@@ -90,6 +90,16 @@ test.describe('the desk', () => {
     await expect(desk.getByLabel('Silver price')).toHaveValue('4,770');
   });
 
+  test('allowing unusual prices previews the pasted cells again', async ({ openNewsroom }) => {
+    const desk = await openNewsroom({ path: '/rates', staff: editor });
+    await getButton(desk, 'Import').click();
+    await desk.getByLabel('Or paste cells').fill('Item\tBuy\tSell\nJPY\t9.70\t9.60');
+    await expect(desk.getByRole('region', { name: 'Problems' })).toContainText('above sell');
+    await desk.getByLabel('Allow unusual prices').check();
+    await getButton(desk, 'Import 1 row').click();
+    await expect(desk.getByLabel('Japanese yen buy')).toHaveValue('9.70');
+  });
+
   test("a source's file is uploaded", async ({ openNewsroom }) => {
     const json = JSON.stringify(buildBankBody({ [TEST_DATE]: { JPY: ['9.57', '9.60'] } }));
     const desk = await openNewsroom({ path: '/rates', staff: editor });

@@ -39,7 +39,7 @@ async function previewSourceFile(services, { file }) {
 }
 
 function toAnomalyProblem({ reading, anomaly }) {
-  const message = `${anomaly.message} If that is right, allow unusual prices and import again.`;
+  const message = `${anomaly.message} If that is right, allow unusual prices.`;
   return createProblem({ row: reading.row, column: anomaly.field, message });
 }
 

@@ -50,7 +50,6 @@ export default function HoroscopesScreen() {
         </Tabs.Panel>
         <Tabs.Panel value="import">
           <ImportPanel
-            key={date}
             name="horoscopes"
             description="One row per sign and date, in BS or AD, for as many days as you have. A sheet without a date column is for the date above."
             templateRows={buildTemplateRows(date)}

@@ -64,8 +64,6 @@ export default function RateImport({ date, onImported }) {
         onChange={(event) => setAllowAnomalies(event.currentTarget.checked)}
       />
       <ImportPanel
-        // A preview holds only for the setting that it was made with.
-        key={allowAnomalies}
         name="rates"
         description="One row per item: Buy and Sell for a currency, Price for a metal or fuel. Dates may be BS or AD. Rows without a price are left out."
         templateRows={buildTemplateRows(date)}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Alert, Button, FileButton, Group, Stack, Text, Textarea } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
+import { useDebouncedCallback, useDidUpdate } from '@mantine/hooks';
 import { mdiDownloadOutline, mdiFileUploadOutline } from '@mdi/js';
 import Icon from '../../components/Icon.jsx';
 import ImportPreview from '../../components/ImportPreview.jsx';
@@ -36,6 +36,11 @@ export default function ImportPanel({
   const previewText = useDebouncedCallback((text) => {
     if (text.trim()) preview.mutate(new Blob([text]));
   }, PREVIEW_DELAY_MS);
+
+  // A preview holds only for the query that it was made with.
+  useDidUpdate(() => {
+    if (preview.variables) preview.mutate(preview.variables);
+  }, [JSON.stringify(query)]);
 
   function changeText(text) {
     setPastedText(text);
