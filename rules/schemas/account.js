@@ -14,6 +14,9 @@ const FOREIGN_PHONE_PATTERN = /^(?:\+|00)(?!977)([1-9]\d{7,14})$/;
 
 export const isPhoneNumber = (address) => !address.includes('@');
 
+/** Mail to maya+news@example.com reaches the owner of maya@example.com. */
+export const removeSubaddress = (address) => address.replace(/\+.*@/, '@');
+
 /** Returns a lower-case e-mail address or an E.164 phone number, or null if `input` is neither. */
 export function normalizeAddress(input) {
   // Text copied from Contacts or a chat can carry invisible format characters (Cf).

@@ -50,6 +50,12 @@ describe('POST /auth/code', () => {
     assert.deepEqual([countStatus(responses, 200), countStatus(responses, 429)], [5, 3]);
   });
 
+  it('counts the codes of subaddresses against their base address', async () => {
+    const address = createUniqueAddress();
+    await sendConcurrently(5, () => requestCode(address));
+    await requestCode(address.replace('@', '+news@')).expect(429);
+  });
+
   it('sends at most twenty codes for one device in a window', async () => {
     const guest = server.createGuest();
     const responses = await sendConcurrently(21, () =>

@@ -82,3 +82,38 @@ describe('the address of an account that was deleted while suspended', () => {
     assert.equal(await server.db.suspendedAddress.count(), 0);
   });
 });
+
+describe('a subaddress of a suspended account', () => {
+  const server = useTestServer();
+  let member;
+  let subaddress;
+
+  async function signInAndGetStatus(address) {
+    const { body } = await postSignIn(server, await requestCredential(server, address)).expect(200);
+    return body.user.status;
+  }
+
+  beforeEach(async () => {
+    member = await server.createUser({ status: 'suspended' });
+    subaddress = member.user.address.replace('@', '+news@');
+  });
+
+  it('gets a suspended account', async () => {
+    assert.equal(await signInAndGetStatus(subaddress), 'suspended');
+  });
+
+  it('gets a suspended account after the first one is deleted', async () => {
+    await member.delete('/account').expect(204);
+    assert.equal(await signInAndGetStatus(subaddress), 'suspended');
+  });
+
+  it('stays active at the next sign-in once it is reinstated', async () => {
+    await signInAndGetStatus(subaddress);
+    await server.db.user.update({ where: { address: subaddress }, data: { status: 'active' } });
+    assert.equal(await signInAndGetStatus(subaddress), 'active');
+  });
+
+  it('gets an active account at another domain', async () => {
+    assert.equal(await signInAndGetStatus(subaddress.replace('.com', '.org')), 'active');
+  });
+});

@@ -1,9 +1,11 @@
 // A suspension outlives its account as a keyed hash of the address, so deletion does not lift it.
 import { SUSPENSION_RETENTION_DAYS } from '@sarsarti/rules/moderation.js';
 import { DAY_MS } from '@sarsarti/rules/nepalTime.js';
+import { removeSubaddress } from '@sarsarti/rules/schemas/account.js';
 import { computeKeyedHash } from '../keyedHash.js';
 
-const hashAddress = (services, address) => computeKeyedHash(services, 'suspension', address);
+const hashAddress = (services, address) =>
+  computeKeyedHash(services, 'suspension', removeSubaddress(address));
 
 function buildUnexpiredFilter(services, address) {
   return { addressHash: hashAddress(services, address), expiresAt: { gt: services.clock.now() } };
@@ -29,4 +31,15 @@ export async function deleteSuspendedAddress(services, address) {
   const where = buildUnexpiredFilter(services, address);
   const { count } = await services.db.suspendedAddress.deleteMany({ where });
   return count > 0;
+}
+
+/** Whether a suspended account has `address`, with any subaddress or none. */
+export async function hasSuspendedAccount({ db }, address) {
+  const baseAddress = removeSubaddress(address);
+  const [localPart] = baseAddress.split('@');
+  const users = await db.user.findMany({
+    where: { status: 'suspended', address: { startsWith: localPart } },
+    select: { address: true },
+  });
+  return users.some((user) => removeSubaddress(user.address) === baseAddress);
 }

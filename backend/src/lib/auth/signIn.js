@@ -1,4 +1,4 @@
-import { deleteSuspendedAddress } from '../accounts/suspendedAddresses.js';
+import { deleteSuspendedAddress, hasSuspendedAccount } from '../accounts/suspendedAddresses.js';
 import { setMemberStatus } from '../community/members.js';
 import { moveGuestCompletions } from '../packs/guestCompletions.js';
 import { moveGuestVotes } from '../polls/guestVotes.js';
@@ -8,6 +8,13 @@ import { createSession } from './sessions.js';
 import { consumeSignInCode } from './signInCodes.js';
 import { signOutDevice } from './signOut.js';
 
+/** Whether the account of `address` takes over a suspension. Call it before creating the account. */
+async function inheritSuspension(transaction, address) {
+  if (await deleteSuspendedAddress(transaction, address)) return true;
+  const isNewAccount = (await transaction.db.user.count({ where: { address } })) === 0;
+  return isNewAccount && hasSuspendedAccount(transaction, address);
+}
+
 /** Verifies the credential, creates the account on first sign-in, and opens a session. */
 export async function signIn(services, { credential, termsAcceptedAt, deviceId }) {
   await consumeSignInCode(services, credential);
@@ -16,12 +23,12 @@ export async function signIn(services, { credential, termsAcceptedAt, deviceId }
   // A device with a fast clock must not record an acceptance in the future.
   const acceptedAt = new Date(Math.min(Date.parse(termsAcceptedAt), now.getTime()));
   return runInTransaction(services, async (transaction) => {
+    const wasSuspended = await inheritSuspension(transaction, credential.address);
     const user = await transaction.db.user.upsert({
       where: { address: credential.address },
       create: { address: credential.address, termsAcceptedAt: acceptedAt, createdAt: now },
       update: { termsAcceptedAt: acceptedAt },
     });
-    const wasSuspended = await deleteSuspendedAddress(transaction, credential.address);
     if (wasSuspended && user.role === 'member') {
       await setMemberStatus(transaction, { actor: null, id: user.id, status: 'suspended' });
     }

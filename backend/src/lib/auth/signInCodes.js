@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { localizeDigits } from '@sarsarti/rules/numbers.js';
 import {
   isPhoneNumber,
+  removeSubaddress,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@sarsarti/rules/schemas/account.js';
@@ -59,7 +60,7 @@ export async function sendSignInCode(services, { address, deviceId, ip }) {
     });
   }
 
-  const addressHash = hashAddress(services, address);
+  const addressHash = hashAddress(services, removeSubaddress(address));
   const limitKeyPairs = [
     [IP_LIMIT, computeKeyedHash(services, 'ip', ip)],
     [DEVICE_LIMIT, deviceId],
