@@ -11,9 +11,10 @@ const MAX_AGE_MS = 10_000;
 export class FeedCache {
   /**
    * Values are `{ page, pagePromise, hasStaleCounts }`. `page` is a FeedPage, or null while it is
-   * loading.
+   * loading. Each new story changes the cursors, so most expired keys are never read again and
+   * only a timer frees them.
    */
-  #entries = new LRUCache({ max: MAX_PAGE_COUNT, ttl: MAX_AGE_MS });
+  #entries = new LRUCache({ max: MAX_PAGE_COUNT, ttl: MAX_AGE_MS, ttlAutopurge: true });
   #databaseListener;
 
   constructor(databaseListener) {
