@@ -9,11 +9,10 @@ const server = await startServer(services, { host: services.settings.host });
 const jobRunner = startJobRunner(services);
 services.logger.info({ port: server.port }, 'Server listening');
 
-async function shutDown(signal) {
-  services.logger.info({ signal }, 'Shutting down');
-  await Promise.all([server.stop(), jobRunner.stop()]);
-  await services.close();
-}
-
-process.once('SIGINT', shutDown);
-process.once('SIGTERM', shutDown);
+// The listeners stay, because npm repeats a signal that was sent to the whole process group.
+const signal = await new Promise((resolve) => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+});
+services.logger.info({ signal }, 'Shutting down');
+await Promise.all([server.stop(), jobRunner.stop()]);
+await services.close();

@@ -66,6 +66,10 @@ export async function startServer(services, { host, routes = allRoutes } = {}) {
     const timer = setTimeout(() => httpServer.closeAllConnections(), timeoutMs);
     liveSocket.close();
     httpServer.close();
+    // close() leaves busy keep-alive connections open, and a proxy would go on reusing them.
+    httpServer.prependListener('request', (request, response) => {
+      response.setHeader('Connection', 'close');
+    });
     await Promise.all([once(httpServer, 'close'), services.databaseListener.stop()]);
     clearTimeout(timer);
   }

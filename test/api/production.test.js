@@ -3,17 +3,36 @@ import assert from 'node:assert/strict';
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import http from 'node:http';
 import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
+import { text as readText } from 'node:stream/consumers';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { executeSql } from '../../dev/server/postgres.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createEmptyDatabase } from '../support/database.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const getEntryPath = (name) =>
   fileURLToPath(new URL(`../../backend/src/${name}.js`, import.meta.url));
+
+/** Resolves once the server is waiting for the body, with a function that sends an invalid one. */
+async function startRequest(url) {
+  const request = http.request(`${url}/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  const responseEvent = once(request, 'response');
+  await once(request, 'continue');
+  return async function finishRequest() {
+    request.end('{}');
+    const [response] = await responseEvent;
+    await readText(response);
+    return response;
+  };
+}
 
 describe('the production commands', () => {
   let database;
@@ -44,8 +63,16 @@ describe('the production commands', () => {
   async function startProductionServer(context) {
     const child = spawn(process.execPath, [getEntryPath('index')], buildProcessOptions());
     context.after(() => child.kill('SIGKILL'));
-    const [firstLine] = await once(createInterface(child.stdout), 'line');
-    return { child, client: createApiClient(`http://127.0.0.1:${JSON.parse(firstLine).port}`) };
+    const logLines = [];
+    const log = createInterface(child.stdout).on('line', (line) => logLines.push(line));
+    const [firstLine] = await once(log, 'line');
+    const url = `http://127.0.0.1:${JSON.parse(firstLine).port}`;
+
+    async function beginShutdown() {
+      child.kill('SIGTERM');
+      await waitUntil(() => logLines.some((line) => line.includes('Shutting down')));
+    }
+    return { child, url, client: createApiClient(url), beginShutdown };
   }
 
   before(async () => {
@@ -65,6 +92,23 @@ describe('the production commands', () => {
     await client.get('/health').expect(200);
     child.kill('SIGTERM');
     assert.deepEqual(await once(child, 'exit'), [0, null]);
+  });
+
+  it('finishes a request in progress despite a second SIGTERM', async (context) => {
+    const { child, url, beginShutdown } = await startProductionServer(context);
+    const finishRequest = await startRequest(url);
+    await beginShutdown();
+    child.kill('SIGTERM');
+    assert.equal((await finishRequest()).statusCode, 400);
+  });
+
+  it('closes a keep-alive connection that is reused during shutdown', async (context) => {
+    const { url, beginShutdown } = await startProductionServer(context);
+    const finishFirstRequest = await startRequest(url);
+    await beginShutdown();
+    await finishFirstRequest();
+    const finishSecondRequest = await startRequest(url);
+    assert.equal((await finishSecondRequest()).headers.connection, 'close');
   });
 
   it('refuses to start without a setting, and names it', async () => {
