@@ -15,7 +15,9 @@ let queueTail = Promise.resolve();
 
 async function runWorker(workerData) {
   const worker = new Worker(WORKER_URL, { workerData, resourceLimits: RESOURCE_LIMITS });
-  const [{ result, sourceErrorMessage }] = await once(worker, 'message');
+  // The exit frees the worker's heap before the caller, or the next worker, allocates more.
+  const [messageEvent] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
+  const [{ result, sourceErrorMessage }] = messageEvent;
   if (sourceErrorMessage) throw new SourceError(sourceErrorMessage);
   return result;
 }
