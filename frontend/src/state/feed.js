@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { MINUTE_MS } from '@sarsarti/rules/nepalTime.js';
 import { fetchFeedPage, fetchNewStoryCount } from '../services/api/stories.js';
+import { useFeedTrimming } from './feedTrimming.js';
 import { queryClient } from './queryClient.js';
 import { getMember } from './session.js';
 import { evictUnusedStories, getRetainedIds, retainStories } from './stories/offlineStories.js';
@@ -55,7 +56,8 @@ async function loadPage(filter, cursor) {
  * while the server's list lacks that story, so a reconnection never moves the reader.
  */
 export function useFeed(filter, currentStoryId) {
-  const queryKey = ['feed', filter];
+  const [queryKey] = useState(['feed', filter]);
+  useFeedTrimming(queryKey, currentStoryId);
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(filter, pageParam),
