@@ -83,6 +83,17 @@ test('an item opens as a draft in the story editor', async ({ wire }) => {
   await expect(wire.getByLabel('Source or byline')).toHaveValue('Hill Courier');
 });
 
+test('a draft opens even if the wire reloads before the other queries', async ({ wire }) => {
+  await wire.route('**', async (route) => {
+    const isWireRequest = route.request().url().includes('/desk/wire');
+    if (!isWireRequest)
+      await wire.getByRole('button', { name: /^First/ }).waitFor({ state: 'hidden' });
+    await route.fallback();
+  });
+  await pressKeys(wire, 'o');
+  await expect(wire.getByLabel('Source or byline')).toHaveValue('Hill Courier');
+});
+
 test('a feed file is previewed and then imported', async ({ wire }) => {
   const buffer = Buffer.from(buildRss(['Fourth', 'First'].map((title) => buildRssItem(title))));
   await clickButton(wire, 'Import a feed file');

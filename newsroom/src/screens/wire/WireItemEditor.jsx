@@ -85,12 +85,13 @@ export default function WireItemEditor({ item, onPublish, onDismiss }) {
     else if (await onPublish(body)) clearEdits();
   }
 
-  function openAsDraft() {
-    function handleDrafted(story) {
-      clearEdits();
-      navigate(`/stories/${story.id}`);
-    }
-    drafting.mutate({ ...edits, id: item.id, status: 'draft' }, { onSuccess: handleDrafted });
+  // The refetched wire unmounts this editor, which would cancel a callback of `mutate`.
+  async function openAsDraft() {
+    const request = { ...edits, id: item.id, status: 'draft' };
+    const story = await drafting.mutateAsync(request).catch(() => null);
+    if (!story) return;
+    clearEdits();
+    navigate(`/stories/${story.id}`);
   }
 
   useShortcuts({ E: () => titleRef.current.focus() });
